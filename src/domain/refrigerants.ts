@@ -1,0 +1,53 @@
+import type { Refrigerant, SafetyClass } from './records';
+
+const MIXED_CODE = 'MIXED';
+const DESIGNATION = /^(?:r|hcfc|hfc|hfo|cfc)?(\d{2,4})([a-z]{0,4})(?:\(([ez])\))?$/;
+const BLEND_NUMBER = /^[45]\d\d$/;
+
+/**
+ * Writes `r410a`, `R 410A` or `410A` as R-410A, or gives null for what is no refrigerant number.
+ * Blends take a capital letter and isomers a small one (R-134a).
+ */
+export function normalizeCode(typed: string): string | null {
+  const text = typed
+    .normalize('NFKC')
+    .toLowerCase()
+    .replace(/[\s\-‐–]/g, '');
+  if (text === MIXED_CODE.toLowerCase()) return MIXED_CODE;
+  const [, number, letters = '', isomer] = DESIGNATION.exec(text) ?? [];
+  if (!number) return null;
+  const suffix = BLEND_NUMBER.test(number) ? letters.toUpperCase() : letters;
+  return `R-${number}${suffix}${isomer ? `(${isomer.toUpperCase()})` : ''}`;
+}
+
+/** Derived from the code, so that phones that add the same gas offline add one record. */
+export const refrigerantIdOf = (code: string) => code.toLowerCase().replace(/[^a-z0-9]/g, '');
+
+export const MIXED_ID = refrigerantIdOf(MIXED_CODE);
+
+// Specific gravity in thousandths, for saturated liquid at 77 °F (CoolProp 7.1.0).
+const STARTERS: [code: string, SafetyClass | null, specificGravity: number | null][] = [
+  ['R-22', 'A1', 1191],
+  ['R-32', 'A2L', 961],
+  ['R-123', 'B1', 1464],
+  ['R-134a', 'A1', 1207],
+  ['R-404A', 'A1', 1044],
+  ['R-407C', 'A1', 1138],
+  ['R-410A', 'A1', 1059],
+  ['R-448A', 'A1', null],
+  ['R-449A', 'A1', 1097],
+  ['R-454B', 'A2L', 985],
+  ['R-513A', 'A1', 1135],
+  [MIXED_CODE, null, null],
+];
+
+export const STARTER_REFRIGERANTS: Refrigerant[] = STARTERS.map(
+  ([code, safetyClass, specificGravity]) => ({
+    id: refrigerantIdOf(code),
+    code,
+    safetyClass,
+    specificGravity,
+    pricePerLb: null,
+    costPerLb: null,
+  }),
+);
