@@ -1,0 +1,62 @@
+import sql, { join, raw, Sql } from 'sql-template-tag';
+import type { Heading } from '../domain/ledger/types';
+import { searchKey } from '../domain/text';
+import type { Db } from './connection';
+
+const PAGE_SIZE = 30;
+// Far below SQLite's limit of 32,766 values in a statement, for the widest table.
+const ROWS_PER_INSERT = 100;
+
+type Condition = Sql | false | null | undefined | '';
+
+/** Joins the conditions that are present with AND. */
+export function allOf(...conditions: Condition[]): Sql {
+  const present = conditions.filter(condition => condition instanceof Sql);
+  return present.length === 0 ? sql`1` : join(present, ') AND (', '(', ')');
+}
+
+/** For `IN`, with any number of values bound as one. */
+export const valuesOf = (values: readonly (string | number)[]) =>
+  sql`(SELECT value FROM json_each(${JSON.stringify(values)}))`;
+
+/** True where every typed word occurs in `keys`, an expression over `searchKey` columns. */
+export function matches(keys: Sql, search = ''): Sql {
+  const words = search.split(/\s+/).map(searchKey).filter(Boolean);
+  return allOf(...words.map(word => sql`instr(${keys}, ${word}) > 0`));
+}
+
+/** The lb that rows of `ledger` or `effects` moved under a heading. */
+export const sumOf = (heading: Heading, condition?: Sql) =>
+  sql`COALESCE(SUM(movedLb) FILTER (WHERE ${allOf(sql`heading = ${heading}`, condition)}), 0)`;
+
+export interface Page<Item> {
+  items: Item[];
+  /** Where the next page starts, or null on the last one. */
+  nextOffset: number | null;
+}
+
+export async function readPage<Item>(db: Db, ordered: Sql, offset: number): Promise<Page<Item>> {
+  const rows = await db.all<Item>(sql`${ordered} LIMIT ${PAGE_SIZE + 1} OFFSET ${offset}`);
+  return {
+    items: rows.slice(0, PAGE_SIZE),
+    nextOffset: rows.length > PAGE_SIZE ? offset + PAGE_SIZE : null,
+  };
+}
+
+/** Inserts rows, or overwrites those whose first column is already there. */
+export async function upsert(
+  db: Db,
+  table: string,
+  columns: readonly string[],
+  rows: readonly unknown[][],
+) {
+  const [key, ...others] = columns;
+  const head = raw(`INSERT INTO ${table} (${columns.join(', ')}) VALUES`);
+  const tail = raw(
+    `ON CONFLICT (${key}) DO UPDATE SET ${others.map(name => `${name} = excluded.${name}`).join(', ')}`,
+  );
+  for (let start = 0; start < rows.length; start += ROWS_PER_INSERT) {
+    const tuples = rows.slice(start, start + ROWS_PER_INSERT).map(row => join(row, ',', '(', ')'));
+    await db.run(sql`${head} ${join(tuples)} ${tail}`);
+  }
+}

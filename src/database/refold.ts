@@ -1,0 +1,119 @@
+import sql, { raw } from 'sql-template-tag';
+import { isOpenRental } from '../domain/alerts';
+import { isOnHand } from '../domain/fill';
+import { FOLDED_FIELDS, type FoldedEntry } from '../domain/ledger/entries';
+import { fold, weightAlertOf } from '../domain/ledger/fold';
+import type { CylinderState, Gravities, Step } from '../domain/ledger/types';
+import type { Cylinder } from '../domain/records';
+import type { Row } from '../domain/rows';
+import type { Db } from './connection';
+import { upsert, valuesOf } from './fragments';
+import { readRefrigerantsById } from './refrigerants';
+import { recordColumns } from './rows';
+
+type KeyedEntry = FoldedEntry & { entryKey: number };
+
+// Bounds the entries held in memory when a first sync refolds a whole journal.
+const CYLINDERS_PER_BATCH = 100;
+
+const STATE_COLUMNS = [
+  'netLb',
+  'status',
+  'heldSince',
+  'locationType',
+  'locationLabel',
+  'locationSiteId',
+] as const;
+const stateValues = (state: CylinderState) => STATE_COLUMNS.map(column => state[column]);
+
+const CYLINDER_COLUMNS = [
+  ...['cylinderId', 'refrigerantId', 'limitLb', 'isOnHand', 'isRecovery', 'isOpenRental'],
+  ...['weightAlert', 'lastEntryAt', ...STATE_COLUMNS],
+];
+const cylinderValues = (cylinder: Cylinder, state: CylinderState, last?: FoldedEntry) => [
+  cylinder.id,
+  state.refrigerantId,
+  state.limitLb,
+  isOnHand(state.status),
+  cylinder.type === 'recovery',
+  isOpenRental(cylinder.ownership, state.status),
+  weightAlertOf(cylinder, state),
+  last ? `${last.date} ${last.time}` : '',
+  ...stateValues(state),
+];
+
+const EFFECT_COLUMNS = [
+  ...['entryKey', 'position', 'date', 'nextDate', 'refrigerantId', 'heading', 'movedLb'],
+  ...['unaccountedLb', 'otherGasId', 'otherGasLb', 'heldGasId', ...STATE_COLUMNS],
+];
+const effectValues = (step: Step<KeyedEntry>, position: number, steps: Step[]) => [
+  step.entry.entryKey,
+  position,
+  step.date,
+  steps[position + 1]?.date,
+  step.refrigerantId,
+  step.heading,
+  step.movedLb,
+  step.unaccountedLb,
+  step.otherGas?.refrigerantId,
+  step.otherGas?.unaccountedLb,
+  step.after.refrigerantId,
+  ...stateValues(step.after),
+];
+
+/** Folds these cylinders' ledgers again and stores the results, which lists and reports sum. */
+export async function refold(db: Db, cylinderIds: readonly string[]): Promise<void> {
+  if (cylinderIds.length === 0) return;
+  const gravities = await readRefrigerantsById(db);
+  for (let start = 0; start < cylinderIds.length; start += CYLINDERS_PER_BATCH) {
+    await refoldBatch(db, cylinderIds.slice(start, start + CYLINDERS_PER_BATCH), gravities);
+  }
+}
+
+async function refoldBatch(db: Db, ids: readonly string[], gravities: Gravities): Promise<void> {
+  const cylinders = await db.all<Cylinder>(
+    sql`SELECT ${recordColumns('cylinders')} FROM cylinders WHERE id IN ${valuesOf(ids)}`,
+  );
+  const entries = await db.all<KeyedEntry>(
+    sql`SELECT entryKey, ${raw(FOLDED_FIELDS.join(', '))} FROM transactions WHERE cylinderId IN ${valuesOf(ids)}`,
+  );
+  const ledgers = new Map<string, KeyedEntry[]>(cylinders.map(({ id }) => [id, []]));
+  for (const entry of entries) ledgers.get(entry.cylinderId)?.push(entry);
+
+  const states: unknown[][] = [];
+  const effects: unknown[][] = [];
+  const uncounted = new Set(entries.map(entry => entry.entryKey));
+  for (const cylinder of cylinders) {
+    const { steps, state } = fold(cylinder, ledgers.get(cylinder.id) ?? [], gravities);
+    if (state) states.push(cylinderValues(cylinder, state, steps.at(-1)?.entry));
+    steps.forEach((step, position) => {
+      effects.push(effectValues(step, position, steps));
+      uncounted.delete(step.entry.entryKey);
+    });
+  }
+
+  await db.run(sql`DELETE FROM cylinderStates WHERE cylinderId IN ${valuesOf(ids)}`);
+  if (uncounted.size > 0)
+    await db.run(sql`DELETE FROM effects WHERE entryKey IN ${valuesOf([...uncounted])}`);
+  await upsert(db, 'cylinderStates', CYLINDER_COLUMNS, states);
+  await upsert(db, 'effects', EFFECT_COLUMNS, effects);
+}
+
+/** The cylinders whose folds these rows bear on. */
+export async function cylindersTouchedBy(db: Db, rows: readonly Row[]): Promise<string[]> {
+  const ids = new Set<string>();
+  const gases: string[] = [];
+  for (const { table, id, fields } of rows) {
+    if (table === 'cylinders') ids.add(id);
+    if (table === 'transactions') ids.add(String(fields.cylinderId));
+    if (table === 'refrigerants') gases.push(id);
+  }
+  if (gases.length > 0) {
+    // A recovery cylinder's limit depends on its gas's specific gravity.
+    const holders = await db.all<{ cylinderId: string }>(
+      sql`SELECT cylinderId FROM cylinderStates WHERE isRecovery AND refrigerantId IN ${valuesOf(gases)}`,
+    );
+    for (const { cylinderId } of holders) ids.add(cylinderId);
+  }
+  return [...ids];
+}

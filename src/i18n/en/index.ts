@@ -1,0 +1,17 @@
+export { common } from './common';
+export { cylinders } from './cylinders';
+export { entries } from './entries';
+export { gates } from './gates';
+export { home } from './home';
+export { input } from './input';
+export { journal } from './journal';
+export { orderForm } from './orderForm';
+export { orders } from './orders';
+export { refrigerants } from './refrigerants';
+export { refusals } from './refusals';
+export { reports } from './reports';
+export { scan } from './scan';
+export { settings } from './settings';
+export { sites } from './sites';
+export { suppliers } from './suppliers';
+export { sync } from './sync';

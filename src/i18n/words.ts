@@ -1,0 +1,32 @@
+import { formatDay, formatDayInYear, shiftDay, type Day } from '../domain/calendar';
+import type { Action } from '../domain/ledger/entries';
+import type { LocationType } from '../domain/records';
+import { splitPoundsOunces, type Weight } from '../domain/weight';
+import type { Refusal } from '../services/refusal';
+import { t } from '.';
+
+/** Joins the parts that are present: "R-410A · Truck 2". */
+export const dotted = (...parts: (string | false | null | undefined)[]) =>
+  parts.filter(Boolean).join(' · ');
+
+export const locationName = (location: {
+  locationType: LocationType;
+  locationLabel: string | null;
+}) => location.locationLabel ?? t(`journal.location.${location.locationType}`);
+
+/** "21 lb 8 oz". */
+export const poundsAndOunces = (weight: Weight) =>
+  t('common.poundsAndOunces', splitPoundsOunces(weight));
+
+/** "Today", "Yesterday", "Jan 5", or with the year when it is another. */
+export function dayName(day: Day, today: Day): string {
+  if (day === today) return t('common.today');
+  if (day === shiftDay(today, -1)) return t('common.yesterday');
+  return day.slice(0, 4) === today.slice(0, 4) ? formatDayInYear(day) : formatDay(day);
+}
+
+export function refusalMessage({ code, values }: Refusal): string {
+  const entry = values.action ? t(`journal.action.${values.action as Action}`) : '';
+  // Each code has values of its own, which the service that refuses supplies.
+  return t(`refusals.${code}` as 'refusals.failed', { replace: { ...values, entry } });
+}

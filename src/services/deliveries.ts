@@ -1,0 +1,115 @@
+import type { Day } from '../domain/calendar';
+import type { When } from '../domain/ledger/timing';
+import type { Cylinder } from '../domain/records';
+import { tagKey } from '../domain/tags';
+import type { Change } from './change';
+import { reading } from './cylinderActions';
+import type { CylinderInput } from './cylinders';
+import type { Ledger } from './ledger';
+import { locate, type Place } from './places';
+import { refuse, underField } from './refusal';
+import { service } from './service';
+import { settleTerms } from './stays';
+import { requireFreeTag } from './tags';
+
+export const MAX_DELIVERY_LINES = 200;
+
+export type NewCylinderLine = Omit<CylinderInput, 'place' | 'supplierId'>;
+
+/** A cylinder that was returned or sent for reclamation. What is left out stays as it was. */
+export type ReturningLine = { cylinderId: string } & Pick<
+  CylinderInput,
+  'refrigerantId' | 'grossLb'
+> &
+  Partial<Pick<Cylinder, 'ownership' | 'costUsd' | 'depositUsd' | 'rentalDueDate' | 'dotExpiry'>>;
+
+export interface Delivery extends When {
+  /** Null when cylinders come back from a reclaimer. */
+  supplierId: string | null;
+  reference: string | null;
+  place: Place;
+  lines: (NewCylinderLine | ReturningLine)[];
+}
+
+/** Receive stock and Receive again. All of a delivery is saved, or none of it. */
+export const receiveStock = service(async (change, delivery: Delivery) => {
+  const { lines, supplierId, reference } = delivery;
+  if (lines.length === 0) refuse('deliveryIsEmpty');
+  if (lines.length > MAX_DELIVERY_LINES) refuse('tooManyLines', { most: MAX_DELIVERY_LINES });
+  const date = change.workDate(delivery.date);
+  const location = await locate(change, delivery.place);
+
+  const received: Cylinder[] = [];
+  for (const [index, line] of lines.entries()) {
+    await underField(`lines.${index}`, async () => {
+      const ledger =
+        'cylinderId' in line
+          ? await welcomeBack(change, line, supplierId, date)
+          : await enrol(change, line, supplierId, date);
+      const { tag } = ledger.cylinder;
+      const twin = received.findIndex(other => tagKey(other.tag) === tagKey(tag));
+      if (twin >= 0) refuse('tagRepeated', { tag, line: twin + 1 }, 'tag');
+
+      change.addEntry(
+        ledger,
+        {
+          ...change.moment(ledger, delivery),
+          ...location,
+          ...reading(ledger, line.grossLb),
+          kind: 'acquire',
+          refrigerantId: (await change.gas(line.refrigerantId)).id,
+          supplierId,
+          reference,
+          costUsd: line.costUsd ?? null,
+        },
+        `lines.${index}.grossLb`,
+      );
+      received.push(ledger.cylinder);
+    });
+  }
+  return received;
+});
+
+async function enrol(
+  change: Change,
+  line: NewCylinderLine,
+  supplierId: string | null,
+  date: Day,
+): Promise<Ledger> {
+  await requireFreeTag(change, line.tag);
+  return change.createCylinder({
+    ...line,
+    ...(await settleTerms(change, { ...line, supplierId }, date)),
+  });
+}
+
+async function welcomeBack(
+  change: Change,
+  line: ReturningLine,
+  supplierId: string | null,
+  date: Day,
+): Promise<Ledger> {
+  const ledger = await change.liveLedger(line.cylinderId);
+  const { cylinder } = ledger;
+  await change.editCylinder(ledger, { dotExpiry: line.dotExpiry });
+
+  // Coming back from the reclaimer continues a stay, on the terms that it had.
+  if (ledger.state().status === 'returned') {
+    const {
+      ownership = cylinder.ownership,
+      depositUsd = cylinder.depositUsd,
+      rentalDueDate = null,
+    } = line;
+    const asked = {
+      ownership,
+      depositUsd,
+      rentalDueDate,
+      supplierId: supplierId ?? cylinder.supplierId,
+    };
+    await change.editCylinder(ledger, {
+      ...(await settleTerms(change, asked, date)),
+      costUsd: line.costUsd ?? null,
+    });
+  }
+  return ledger;
+}

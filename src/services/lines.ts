@@ -1,0 +1,109 @@
+import { isDotExpired } from '../domain/alerts';
+import type { Moment } from '../domain/ledger/entries';
+import { momentJustBefore, type When } from '../domain/ledger/timing';
+import type { CylinderState } from '../domain/ledger/types';
+import type { Entry, Equipment } from '../domain/records';
+import { MIXED_ID } from '../domain/refrigerants';
+import type { Weight } from '../domain/weight';
+import type { Change } from './change';
+import type { Ledger } from './ledger';
+import { refuse } from './refusal';
+
+export type LineKind = 'charge' | 'recover';
+
+export type Measure = { lb: Weight } | { beforeGrossLb: Weight; afterGrossLb: Weight };
+
+export interface LineInput {
+  kind: LineKind;
+  cylinderId: string;
+  measure: Measure;
+  leak?: boolean;
+  disposal?: boolean;
+  /** The two ways out when recovered gas is not the cylinder's: relabel it while empty, or call the gas MIXED. */
+  switchGas?: boolean;
+  asMixed?: boolean;
+  /** The technician knows that the recovery cylinder's DOT test has expired. */
+  confirmExpired?: boolean;
+  /** "This happened before that weighing": the entry that this line goes just ahead of. */
+  beforeEntryId?: string | null;
+}
+
+/** What an order's lines have in common. */
+export interface LineContext extends When, Pick<Entry, 'serviceOrderId' | 'siteId' | 'technician'> {
+  equipment: Equipment | null;
+}
+
+export interface PlacedLine {
+  ledger: Ledger;
+  moment: Moment;
+  /** The cylinder just before the line. */
+  book: CylinderState;
+}
+
+export async function placeLine(
+  change: Change,
+  when: When,
+  { cylinderId, beforeEntryId }: Pick<LineInput, 'cylinderId' | 'beforeEntryId'>,
+): Promise<PlacedLine> {
+  const ledger = await change.liveLedger(cylinderId);
+  const weighing = ledger.entries.find(entry => entry.id === beforeEntryId);
+  const moment = weighing ? momentJustBefore(weighing) : change.moment(ledger, when);
+  return { ledger, moment, book: ledger.stateAt(moment) };
+}
+
+/** A "before" that differs from the book came from a scale, and the fold takes the scale's word. */
+export function weightsOf(kind: LineKind, measure: Measure, bookGrossLb: Weight) {
+  if ('lb' in measure) {
+    if (measure.lb === 0) refuse('nothingMoved', {}, 'lb');
+    return { lb: measure.lb, beforeGrossLb: null, afterGrossLb: null, weighed: false };
+  }
+  const { beforeGrossLb, afterGrossLb } = measure;
+  const lb = kind === 'charge' ? beforeGrossLb - afterGrossLb : afterGrossLb - beforeGrossLb;
+  if (lb === 0) refuse('sameWeights', {}, 'afterGrossLb');
+  if (lb < 0) refuse(`swapped_${kind}`, { beforeGrossLb, afterGrossLb }, 'afterGrossLb');
+  return { lb, beforeGrossLb, afterGrossLb, weighed: beforeGrossLb !== bookGrossLb };
+}
+
+export const needsExpiryConfirmation = (
+  { ledger: { cylinder }, moment }: PlacedLine,
+  kind: LineKind,
+) =>
+  kind === 'recover' &&
+  cylinder.type === 'recovery' &&
+  isDotExpired(cylinder.dotExpiry, moment.date);
+
+export async function addLine(
+  change: Change,
+  { equipment, serviceOrderId, siteId, technician }: LineContext,
+  { ledger, moment, book }: PlacedLine,
+  line: LineInput,
+  field: string,
+): Promise<Entry> {
+  const isRecovery = line.kind === 'recover';
+  const weights = weightsOf(line.kind, line.measure, ledger.cylinder.tareLb + book.netLb);
+  const gas = await change.gas(
+    isRecovery && line.asMixed ? MIXED_ID : (equipment?.refrigerantId ?? book.refrigerantId),
+  );
+  const shared = { ...moment, refrigerantId: gas.id, technician };
+
+  if (isRecovery && line.switchGas && gas.id !== book.refrigerantId) {
+    change.addEntry(ledger, { ...shared, kind: 'adjust', subkind: 'gas' }, field);
+  }
+  // Gas that is put back from a recovery cylinder is the customer's own: it earns and costs nothing.
+  const isSale = !isRecovery && ledger.cylinder.type !== 'recovery';
+  return change.addEntry(
+    ledger,
+    {
+      ...shared,
+      ...weights,
+      ...(isSale && { pricePerLb: gas.pricePerLb, costPerLb: gas.costPerLb }),
+      kind: line.kind,
+      serviceOrderId,
+      siteId,
+      equipmentId: equipment?.id ?? null,
+      leak: !isRecovery && line.leak === true,
+      disposal: isRecovery && line.disposal === true,
+    },
+    field,
+  );
+}
