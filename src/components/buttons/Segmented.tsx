@@ -1,0 +1,66 @@
+import { View } from 'react-native';
+import { RADIUS, themedStyles, TOUCH_TARGET } from '../../theme';
+import { Text } from '../Text';
+import { Touchable } from './Touchable';
+
+export interface Option<Value extends string = string> {
+  value: Value;
+  label: string;
+}
+
+interface SegmentedProps<Value extends string> {
+  /** What a screen reader calls the group. */
+  label: string;
+  options: readonly Option<Value>[];
+  value: Value;
+  onChange: (value: Value) => unknown;
+}
+
+/** One of two or three choices, all in sight. */
+export function Segmented<Value extends string>({
+  label,
+  options,
+  value,
+  onChange,
+}: SegmentedProps<Value>) {
+  const styles = useStyles();
+  return (
+    <View role="radiogroup" aria-label={label} style={styles.track}>
+      {options.map(option => {
+        const checked = option.value === value;
+        return (
+          <Touchable
+            key={option.value}
+            role="radio"
+            aria-checked={checked}
+            onPress={() => checked || onChange(option.value)}
+            style={[styles.segment, checked && styles.checked]}
+          >
+            <Text variant="label" color={checked ? 'primary' : 'muted'} align="center">
+              {option.label}
+            </Text>
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+}
+
+const useStyles = themedStyles(colors => ({
+  track: {
+    flexDirection: 'row',
+    padding: 3,
+    borderRadius: RADIUS.control,
+    backgroundColor: colors.field,
+  },
+  segment: {
+    flexGrow: 1,
+    flexShrink: 1,
+    justifyContent: 'center',
+    minWidth: TOUCH_TARGET,
+    minHeight: TOUCH_TARGET,
+    paddingHorizontal: 6,
+    borderRadius: RADIUS.control - 2,
+  },
+  checked: { backgroundColor: colors.surface, boxShadow: '0 1px 2px rgba(0, 0, 0, 0.14)' },
+}));

@@ -1,0 +1,78 @@
+import { useEffect, useRef, useState } from 'react';
+import type { FieldPath, FieldValues } from 'react-hook-form';
+import { refusalMessage } from '../../i18n/words';
+import type { Refusal } from '../../services/refusal';
+import { useAttempt } from '../gates/useAttempt';
+import { isFieldShown } from './useField';
+import type { Form } from './useZodForm';
+
+/** A form's save, as its frame needs it. */
+export interface Submission {
+  submit: () => Promise<void>;
+  isSaving: boolean;
+  isDirty: boolean;
+  /** True from the press on Save until the save fails, so that leaving after it asks nothing. */
+  isLeaving: () => boolean;
+  failedSaves: number;
+  /** The last refusal, until something is changed: for offering the way out. */
+  refusal: Refusal | null;
+  /** A refusal that no field on screen is showing. */
+  problem: string | null;
+}
+
+/**
+ * Validates, then runs `save`, which awaits a mutation's `unwrap()` and then leaves the form. It
+ * asks for the technician's name or the PIN when needed, puts a refusal beside its field, and
+ * saves once on a double tap.
+ */
+export function useSubmit<Typed extends FieldValues, Values>(
+  form: Form<Typed, Values>,
+  save: (values: Values) => unknown,
+): Submission {
+  const attempt = useAttempt();
+  const busy = useRef(false);
+  const [isSaving, setSaving] = useState(false);
+  const [failedSaves, setFailedSaves] = useState(0);
+  const [refused, setRefused] = useState<{ refusal: Refusal; problem: string | null } | null>(null);
+  const { subscribe } = form;
+  useEffect(
+    () =>
+      subscribe({ formState: { values: true }, callback: ({ name }) => name && setRefused(null) }),
+    [subscribe],
+  );
+
+  function show(refusal: Refusal) {
+    const { field = '' } = refusal;
+    const message = refusalMessage(refusal);
+    const hasPlace = isFieldShown(form.control, field);
+    if (hasPlace) form.setError(field as FieldPath<Typed>, { message });
+    setRefused({ refusal, problem: hasPlace ? null : message });
+  }
+
+  async function submit() {
+    if (busy.current) return;
+    busy.current = true;
+    setSaving(true);
+    setRefused(null);
+    let saved = false;
+    await form.handleSubmit(async values => {
+      const outcome = await attempt(() => save(values));
+      saved = outcome.done;
+      if (outcome.refusal) show(outcome.refusal);
+    })();
+    if (saved) return;
+    busy.current = false;
+    setSaving(false);
+    setFailedSaves(count => count + 1);
+  }
+
+  return {
+    submit,
+    isSaving,
+    isDirty: form.formState.isDirty,
+    isLeaving: () => busy.current,
+    failedSaves,
+    refusal: refused?.refusal ?? null,
+    problem: refused?.problem ?? null,
+  };
+}

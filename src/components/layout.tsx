@@ -1,0 +1,52 @@
+import { Children, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { RADIUS, themedStyles } from '../theme';
+
+type Parent = { children?: ReactNode };
+
+/** Its children one above another, with the usual gap. */
+export function Stack({ children, tight }: Parent & { tight?: boolean }) {
+  return <View style={tight ? styles.tightStack : styles.stack}>{children}</View>;
+}
+
+/** Its children side by side in equal shares. They stack when a share would be under `least` wide. */
+export function Split({ children, least = 110 }: Parent & { least?: number }) {
+  return (
+    <View style={styles.split}>
+      {Children.map(
+        children,
+        child => child && <View style={[styles.share, { flexBasis: least }]}>{child}</View>,
+      )}
+    </View>
+  );
+}
+
+/** Its children in a line that wraps, as badges and chips go. */
+export function Wrap({ children }: Parent) {
+  return <View style={styles.wrap}>{children}</View>;
+}
+
+/** `flush` is for rows, which bring their own space above and below. */
+export function Card({ children, flush }: Parent & { flush?: boolean }) {
+  const { card } = useCardStyles();
+  return <View style={[card, !flush && styles.padded]}>{children}</View>;
+}
+
+const styles = StyleSheet.create({
+  stack: { gap: 12 },
+  tightStack: { gap: 6 },
+  split: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 10, rowGap: 12 },
+  share: { flexGrow: 1, flexShrink: 1 },
+  wrap: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 6, rowGap: 4 },
+  padded: { paddingVertical: 16, gap: 12 },
+});
+
+const useCardStyles = themedStyles(colors => ({
+  card: {
+    paddingHorizontal: 16,
+    borderRadius: RADIUS.card,
+    borderWidth: 1,
+    borderColor: colors.hairline,
+    backgroundColor: colors.surface,
+  },
+}));

@@ -1,0 +1,62 @@
+import { Skeleton } from '@rneui/themed';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { t } from '../../i18n';
+import { RADIUS, themedStyles } from '../../theme';
+import { ScrollBody } from '../ScrollBody';
+import { BlankSlate } from './BlankSlate';
+
+/** What `Loaded` needs of a query hook's result. */
+export interface QueryState<Data> {
+  data?: Data | null;
+  isError: boolean;
+  refetch(): unknown;
+}
+
+interface LoadedProps<Data> {
+  query: QueryState<Data>;
+  /** For a section inside a body, which already has its gutters. */
+  inline?: boolean;
+  children: (data: Data) => ReactNode;
+}
+
+/** The one way to show a read: a skeleton, a failure with Retry, a missing record, or its data. */
+export function Loaded<Data>({ query, inline, children }: LoadedProps<Data>) {
+  const { data, isError } = query;
+  if (!isError && data !== undefined && data !== null) return children(data);
+
+  const state = isError ? (
+    <BlankSlate
+      icon="alert-circle-outline"
+      tone="danger"
+      title={t('common.loadFailed.title')}
+      body={t('common.loadFailed.body')}
+      action={{ title: t('common.retry'), icon: 'refresh', onPress: () => query.refetch() }}
+    />
+  ) : data === null ? (
+    <BlankSlate
+      icon="file-question-outline"
+      title={t('common.missing.title')}
+      body={t('common.missing.body')}
+    />
+  ) : (
+    <Bones rows={inline ? 1 : 4} />
+  );
+  return inline ? state : <ScrollBody>{state}</ScrollBody>;
+}
+
+function Bones({ rows }: { rows: number }) {
+  const styles = useStyles();
+  return (
+    <View accessible role="progressbar" aria-label={t('common.loading')} style={styles.bones}>
+      {Array.from({ length: rows }, (_, row) => (
+        <Skeleton key={row} aria-hidden animation="none" height={56} style={styles.bone} />
+      ))}
+    </View>
+  );
+}
+
+const useStyles = themedStyles(colors => ({
+  bones: { gap: 8, paddingVertical: 4 },
+  bone: { borderRadius: RADIUS.card, backgroundColor: colors.panel },
+}));

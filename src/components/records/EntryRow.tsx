@@ -1,0 +1,80 @@
+import type { EntryView } from '../../database/entries';
+import { formatWeightChange } from '../../domain/weight';
+import { t } from '../../i18n';
+import { dayName, dotted } from '../../i18n/words';
+import { useAppNavigation } from '../../routes';
+import { useToday } from '../../store/phone';
+import { Badge } from '../Badge';
+import { IconDisc } from '../Icon';
+import { Row } from '../lists/Row';
+import { Pounds } from '../Pounds';
+import { Text } from '../Text';
+import {
+  ACTION_LOOKS,
+  entryParticulars,
+  entryTitle,
+  movementOf,
+  shownActionOf,
+} from './entryWords';
+
+export function EntryBadges({ entry }: { entry: EntryView }) {
+  if (entry.voided) return <Badge tone="neutral" label={t('journal.voided')} />;
+  return (
+    <>
+      {entry.leak && <Badge tone="warning" label={t('journal.leak')} />}
+      {entry.disposal && <Badge label={t('journal.disposal')} />}
+      {entry.correctsId !== null && <Badge tone="neutral" label={t('journal.corrected')} />}
+      {!!entry.unaccountedLb && (
+        <Badge
+          tone="danger"
+          label={t('journal.unaccounted', { change: formatWeightChange(entry.unaccountedLb) })}
+        />
+      )}
+    </>
+  );
+}
+
+/** One ledger entry: on a cylinder's timeline with its running balance, or in a site's history. */
+export function EntryRow({ entry, seenFrom }: { entry: EntryView; seenFrom: 'cylinder' | 'site' }) {
+  const navigation = useAppNavigation();
+  const { voided, netLb } = entry;
+  const movedLb = movementOf(entry);
+  const day = dayName(entry.date, useToday());
+  return (
+    <Row
+      leading={
+        <IconDisc
+          name={ACTION_LOOKS[shownActionOf(entry)].icon}
+          tone={voided ? 'neutral' : 'info'}
+        />
+      }
+      title={entryTitle(entry, seenFrom)}
+      struck={voided}
+      badges={<EntryBadges entry={entry} />}
+      detail={dotted(
+        day,
+        seenFrom === 'site' && entry.refrigerantCode,
+        ...entryParticulars(entry),
+        entry.technician,
+      )}
+      trailing={
+        <>
+          {movedLb !== 0 && (
+            <Pounds
+              lb={seenFrom === 'site' ? Math.abs(movedLb) : movedLb}
+              signed={seenFrom === 'cylinder'}
+              struck={voided}
+              color={voided ? 'muted' : 'text'}
+            />
+          )}
+          {seenFrom === 'cylinder' && netLb !== null && (
+            <Text variant="note" color="muted">
+              {t('journal.left', { netLb })}
+            </Text>
+          )}
+        </>
+      }
+      onPress={() => navigation.navigate('Entry', { entryId: entry.id })}
+    />
+  );
+}

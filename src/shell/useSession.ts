@@ -1,0 +1,46 @@
+import { useEffect, useState } from 'react';
+import { JournalTooNewError } from '../database/migrations';
+import type { Platform } from '../platform';
+import { openJournal } from '../services/journal';
+import { createStore, type Store } from '../store';
+import { followLifecycle } from '../store/lifecycle';
+
+export type StartupFailure = 'tooNew' | 'failed';
+
+async function startSession(platform: Platform) {
+  const journal = await openJournal(platform);
+  const store = createStore(journal);
+  const stopFollowing = followLifecycle(store, journal);
+  function end() {
+    stopFollowing();
+    return journal.database.close();
+  }
+  return { store, end };
+}
+
+/** Opens the journal and builds the store over it, again on each retry. */
+export function useSession(platform: Platform) {
+  const [attempt, setAttempt] = useState(0);
+  const [outcome, setOutcome] = useState<{ store?: Store; failure?: StartupFailure }>({});
+
+  useEffect(() => {
+    const started = startSession(platform).then(
+      session => {
+        setOutcome({ store: session.store });
+        return session;
+      },
+      (error: unknown) => {
+        console.error(error);
+        setOutcome({ failure: error instanceof JournalTooNewError ? 'tooNew' : 'failed' });
+        return null;
+      },
+    );
+    return () => void started.then(session => session?.end());
+  }, [platform, attempt]);
+
+  function retry() {
+    setOutcome({});
+    setAttempt(attempt + 1);
+  }
+  return { ...outcome, retry };
+}
