@@ -1,0 +1,2 @@
+export const DEMO_COMPANY = 'Northside Refrigeration';
+export const DEMO_PIN = '2468';

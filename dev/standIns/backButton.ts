@@ -1,0 +1,11 @@
+const handlers: (() => void)[] = [];
+
+// Text inputs stop key events from bubbling, so this listens on the way down.
+window.addEventListener('keydown', event => event.key === 'Escape' && handlers.at(-1)?.(), {
+  capture: true,
+});
+
+export function onEscapeKey(handler: () => void): () => void {
+  handlers.push(handler);
+  return () => void handlers.splice(handlers.indexOf(handler), 1);
+}
