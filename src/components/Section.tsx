@@ -8,7 +8,7 @@ interface SectionProps {
   title: string;
   /** A link beside the title, such as View all or Add. */
   action?: TextButtonProps | false;
-  children: ReactNode;
+  children?: ReactNode;
 }
 
 export function Section({ title, action, children }: SectionProps) {

@@ -43,6 +43,12 @@ export async function readPage<Item>(db: Db, ordered: Sql, offset: number): Prom
   };
 }
 
+/** A page of a list that had to be put in order outside SQL. */
+export function pageOf<Item>(all: Item[], offset: number): Page<Item> {
+  const end = offset + PAGE_SIZE;
+  return { items: all.slice(offset, end), nextOffset: all.length > end ? end : null };
+}
+
 /** Inserts rows, or overwrites those whose first column is already there. */
 export async function upsert(
   db: Db,

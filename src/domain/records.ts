@@ -29,6 +29,8 @@ const ENTRY_KINDS = [
 ] as const;
 const ENTRY_SUBKINDS = ['opening', 'weigh', 'gas', 'empty', 'retire', 'delete'] as const;
 
+export const MAX_RENTAL_DAYS = 3650;
+
 export type CylinderType = (typeof CYLINDER_TYPES)[number];
 export type Ownership = (typeof OWNERSHIPS)[number];
 export type LocationType = (typeof LOCATION_TYPES)[number];
@@ -61,7 +63,7 @@ const supplier = z.object({
   id,
   name,
   returnLocation: text(TEXT_LIMITS.address),
-  rentalDays: z.int().min(1).max(3650),
+  rentalDays: z.int().min(1).max(MAX_RENTAL_DAYS),
 });
 
 /** Weight, gas, status and location are not here: the ledger derives them. */

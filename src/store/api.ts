@@ -23,7 +23,7 @@ type JournalWork<Arg, Result> = (journal: Journal, arg: Arg) => Promise<Result> 
 /** A mutation that changes no record, so that nothing is read again after it. */
 export function running<Result, Arg = void>(work: JournalWork<Arg, Result>) {
   async function queryFn(
-    arg: Arg,
+    arg: NoInfer<Arg>,
     { extra }: BaseQueryApi,
   ): Promise<{ data: Result } | { error: Refusal }> {
     try {

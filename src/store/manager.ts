@@ -1,5 +1,5 @@
 import { lockManager } from '../services/managerLock';
-import { readManagerStatus, setPin, unlockManager, type ManagerStatus } from '../services/pin';
+import { readManagerStatus, setPin, unlockManager } from '../services/pin';
 import { api, asking, JOURNAL_TAGS, running, saving } from './api';
 
 const MANAGER_TAGS = ['Manager'] as const;
@@ -10,9 +10,9 @@ export const managerApi = api.enhanceEndpoints({ addTagTypes: MANAGER_TAGS }).in
       ...asking(readManagerStatus),
       providesTags: [...JOURNAL_TAGS, ...MANAGER_TAGS],
     }),
-    checkManager: build.mutation(running<ManagerStatus>(readManagerStatus)),
+    checkManager: build.mutation(running(readManagerStatus)),
     unlockManager: build.mutation({ ...running(unlockManager), invalidatesTags: MANAGER_TAGS }),
-    lockManager: build.mutation({ ...running<void>(lockManager), invalidatesTags: MANAGER_TAGS }),
+    lockManager: build.mutation({ ...running(lockManager), invalidatesTags: MANAGER_TAGS }),
     setPin: build.mutation(saving(setPin)),
   }),
 });

@@ -3,7 +3,6 @@ import { useAppNavigation } from '../../routes';
 import { Screen } from '../Screen';
 import { ScrollBody } from '../ScrollBody';
 import { useConfirmDiscard } from '../sheets/ConfirmSheet';
-import { FailedSavesContext } from './Field';
 import { SaveBar, type FormFrameProps } from './SaveBar';
 
 interface FormScreenProps extends FormFrameProps {
@@ -15,7 +14,7 @@ interface FormScreenProps extends FormFrameProps {
 export function FormScreen({ title, onDiscard, children, ...bar }: FormScreenProps) {
   const navigation = useAppNavigation();
   const confirmDiscard = useConfirmDiscard();
-  const { isDirty, isLeaving, failedSaves } = bar.submission;
+  const { isDirty, isLeaving, provide } = bar.submission;
 
   usePreventRemove(isDirty, ({ data: { action } }) => {
     if (isLeaving()) return navigation.dispatch(action);
@@ -28,9 +27,7 @@ export function FormScreen({ title, onDiscard, children, ...bar }: FormScreenPro
 
   return (
     <Screen title={title} footer={<SaveBar {...bar} />}>
-      <FailedSavesContext value={failedSaves}>
-        <ScrollBody>{children}</ScrollBody>
-      </FailedSavesContext>
+      <ScrollBody>{provide(children)}</ScrollBody>
     </Screen>
   );
 }

@@ -1,7 +1,6 @@
 import { ScrollBody } from '../ScrollBody';
 import { useConfirmDiscard } from '../sheets/ConfirmSheet';
 import { Sheet } from '../sheets/Sheet';
-import { FailedSavesContext } from './Field';
 import { SaveBar, type FormFrameProps } from './SaveBar';
 
 interface FormSheetProps extends FormFrameProps {
@@ -13,7 +12,7 @@ interface FormSheetProps extends FormFrameProps {
 /** A short form. */
 export function FormSheet({ title, onCancel, throwaway, children, ...bar }: FormSheetProps) {
   const confirmDiscard = useConfirmDiscard();
-  const { isDirty, isSaving, failedSaves } = bar.submission;
+  const { isDirty, isSaving, provide } = bar.submission;
 
   async function dismiss() {
     if (isSaving) return;
@@ -22,9 +21,7 @@ export function FormSheet({ title, onCancel, throwaway, children, ...bar }: Form
 
   return (
     <Sheet title={title} onDismiss={dismiss} footer={<SaveBar {...bar} />}>
-      <FailedSavesContext value={failedSaves}>
-        <ScrollBody>{children}</ScrollBody>
-      </FailedSavesContext>
+      <ScrollBody>{provide(children)}</ScrollBody>
     </Sheet>
   );
 }

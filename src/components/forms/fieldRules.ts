@@ -10,7 +10,7 @@ import { t } from '../../i18n';
 
 // A form holds what was typed. These rules turn it into the values that services take.
 
-const parsed = <Value>(parse: (typed: string) => Parsed<Value>) =>
+export const parsedRule = <Value>(parse: (typed: string) => Parsed<Value>) =>
   z.string().transform((typed, context) => {
     const result = parse(typed);
     if (result.ok) return result.value;
@@ -33,17 +33,17 @@ export const requiredTextRule = (kind: keyof typeof TEXT_LIMITS) =>
 /** The id held by a select or a pick field. */
 export const chosenRule = z.string().min(1, t('input.chooseOne'));
 
-export const weightRule = parsed(parseWeight);
+export const weightRule = parsedRule(parseWeight);
 export const positiveWeightRule = weightRule.refine(weight => weight > 0, t('input.aboveZero'));
-export const moneyRule = parsed(parseMoney);
-export const timeRule = parsed(parseTime);
-export const dayRule = (today: Day) => parsed(typed => parseDay(typed, today));
-export const expiryRule = (today: Day) => parsed(typed => parseExpiry(typed, today));
+export const moneyRule = parsedRule(parseMoney);
+export const timeRule = parsedRule(parseTime);
+export const dayRule = (today: Day) => parsedRule(typed => parseDay(typed, today));
+export const expiryRule = (today: Day) => parsedRule(typed => parseExpiry(typed, today));
 export const workDayRule = (today: Day) =>
   dayRule(today).refine(day => day <= today, t('refusals.futureDate'));
 
 export const wholeNumberRule = (least: number, most: number) =>
-  parsed(typed => parseDecimal(typed, 2))
+  parsedRule(typed => parseDecimal(typed, 2))
     .transform(hundredths => hundredths / 100)
     .refine(
       count => Number.isInteger(count) && count >= least && count <= most,

@@ -16,7 +16,8 @@ export const GatesContext = createContext<Gates>({ needsTechnician: shut, needsP
 /** `if (await askManager()) …` goes in front of every edit, so that the PIN comes before the typing. */
 export const useAskManager = () => useContext(GatesContext).needsPin;
 
-function asRefusal(error: unknown): Refusal {
+/** A query's or a mutation's error, as something to show. */
+export function asRefusal(error: unknown): Refusal {
   if (typeof error === 'object' && error !== null && 'code' in error && 'values' in error)
     return error as Refusal;
   console.error(error);

@@ -26,6 +26,7 @@ export const common = {
   retry: 'Retry',
   save: 'Save',
   saveChanges: 'Save changes',
+  saved: '{{name}} saved',
   viewAll: 'View all',
   viewAllCount: 'View all {{count, digits}}',
   today: 'Today',

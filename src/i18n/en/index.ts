@@ -7,6 +7,7 @@ export { input } from './input';
 export { journal } from './journal';
 export { orderForm } from './orderForm';
 export { orders } from './orders';
+export { pickers } from './pickers';
 export { refrigerants } from './refrigerants';
 export { refusals } from './refusals';
 export { reports } from './reports';

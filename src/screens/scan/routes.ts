@@ -1,3 +1,4 @@
 import type { Screens } from '../../routes';
+import { ScanScreen } from './ScanScreen';
 
-export const scanScreens = {} satisfies Screens;
+export const scanScreens = { Scan: ScanScreen } satisfies Screens;

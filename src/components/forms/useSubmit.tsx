@@ -1,8 +1,9 @@
-import { useEffect, useRef, useState } from 'react';
-import type { FieldPath, FieldValues } from 'react-hook-form';
+import { useEffect, useRef, useState, type ReactNode } from 'react';
+import { FormProvider, type FieldPath, type FieldValues } from 'react-hook-form';
 import { refusalMessage } from '../../i18n/words';
 import type { Refusal } from '../../services/refusal';
 import { useAttempt } from '../gates/useAttempt';
+import { FailedSavesContext } from './Field';
 import { isFieldShown } from './useField';
 import type { Form } from './useZodForm';
 
@@ -13,7 +14,8 @@ export interface Submission {
   isDirty: boolean;
   /** True from the press on Save until the save fails, so that leaving after it asks nothing. */
   isLeaving: () => boolean;
-  failedSaves: number;
+  /** Gives the fields inside their form, and scrolls to the first error when a save fails. */
+  provide: (fields: ReactNode) => ReactNode;
   /** The last refusal, until something is changed: for offering the way out. */
   refusal: Refusal | null;
   /** A refusal that no field on screen is showing. */
@@ -71,7 +73,11 @@ export function useSubmit<Typed extends FieldValues, Values>(
     isSaving,
     isDirty: form.formState.isDirty,
     isLeaving: () => busy.current,
-    failedSaves,
+    provide: fields => (
+      <FormProvider {...form}>
+        <FailedSavesContext value={failedSaves}>{fields}</FailedSavesContext>
+      </FormProvider>
+    ),
     refusal: refused?.refusal ?? null,
     problem: refused?.problem ?? null,
   };
