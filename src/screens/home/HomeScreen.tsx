@@ -1,25 +1,91 @@
-import { PagedList } from '../../components/lists/PagedList';
-import { CylinderRow } from '../../components/records/CylinderRow';
+import { StyleSheet, View } from 'react-native';
+import { Button } from '../../components/buttons/Button';
+import { Tiles } from '../../components/buttons/Tiles';
+import { Split } from '../../components/layout';
+import { Loaded } from '../../components/lists/Loaded';
 import { Screen } from '../../components/Screen';
+import { ScrollBody } from '../../components/ScrollBody';
+import { StatStrip } from '../../components/StatStrip';
 import { Text } from '../../components/Text';
+import type { Overview } from '../../database/overview';
+import { groupThousands } from '../../domain/decimal';
+import { formatWeight } from '../../domain/weight';
 import { t } from '../../i18n';
-import { useCylindersInfiniteQuery } from '../../store/cylinders';
+import { useAppNavigation } from '../../routes';
+import { useOverviewQuery } from '../../store/home';
+import { useCompanyNameQuery } from '../../store/settings';
+import { AlertsSection } from './AlertsSection';
+import { FirstSteps } from './FirstSteps';
 
-export function HomeScreen() {
-  const cylinders = useCylindersInfiniteQuery({ status: 'onHand' });
+const DESTINATIONS = [
+  ['Cylinders', 'propane-tank-outline'],
+  ['Refrigerants', 'snowflake'],
+  ['Sites', 'office-building-outline'],
+  ['Suppliers', 'truck-outline'],
+  ['Reports', 'chart-box-outline'],
+  ['Settings', 'cog-outline'],
+] as const;
+
+const statsOf = ({ stockLb, recoveredLb, cylinders }: Overview) => [
+  { value: formatWeight(stockLb), label: t('home.stats.stock') },
+  { value: formatWeight(recoveredLb), label: t('home.stats.recovered') },
+  {
+    value: groupThousands(String(cylinders)),
+    label: t('home.stats.cylinders', { count: cylinders }),
+  },
+];
+
+function Masthead() {
   return (
-    <Screen
-      header={
+    <>
+      <View style={styles.names}>
         <Text role="heading" variant="brand" color="primary">
           {t('common.appName')}
         </Text>
-      }
-    >
-      <PagedList
-        query={cylinders}
-        renderRow={cylinder => <CylinderRow cylinder={cylinder} />}
-        none={{ icon: 'propane-tank-outline', title: t('common.none'), body: '' }}
+        <Text variant="note" color="muted" numberOfLines={1}>
+          {useCompanyNameQuery().data || t('home.tagline')}
+        </Text>
+      </View>
+    </>
+  );
+}
+
+export function HomeScreen() {
+  const navigation = useAppNavigation();
+  const footer = (
+    <Split>
+      <Button
+        kind="secondary"
+        title={t('home.newOrder')}
+        onPress={() => navigation.navigate('OrderForm')}
       />
+      <Button
+        icon="barcode-scan"
+        title={t('home.scan')}
+        onPress={() => navigation.navigate('Scan')}
+      />
+    </Split>
+  );
+  return (
+    <Screen header={<Masthead />} footer={footer}>
+      <Loaded query={useOverviewQuery()}>
+        {overview => (
+          <ScrollBody>
+            {overview.hasCylinders && <StatStrip stats={statsOf(overview)} />}
+            <FirstSteps {...overview} />
+            {overview.hasCylinders && <AlertsSection />}
+            <Tiles
+              tiles={DESTINATIONS.map(([route, icon]) => ({
+                icon,
+                title: t(`home.go.${route}`),
+                onPress: () => navigation.navigate(route),
+              }))}
+            />
+          </ScrollBody>
+        )}
+      </Loaded>
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ names: { flex: 1, marginRight: 8 } });

@@ -1,4 +1,5 @@
 import type { Screens } from '../../routes';
+import { AlertsScreen } from './AlertsScreen';
 import { HomeScreen } from './HomeScreen';
 
-export const homeScreens = { Home: HomeScreen } satisfies Screens;
+export const homeScreens = { Home: HomeScreen, Alerts: AlertsScreen } satisfies Screens;
