@@ -2,17 +2,7 @@ import { memo, useId } from 'react';
 import { View } from 'react-native';
 import Svg, { ClipPath, Defs, Path } from 'react-native-svg';
 import { gasColor, RECOVERY_SHOULDER, useColors } from '../../theme';
-
-const WIDTH = 60;
-const HEIGHT = 100;
-const BODY_TOP = 19;
-const BODY_BOTTOM = 97;
-const SHOULDER_BOTTOM = 32;
-const BODY =
-  'M20 19h20a17 17 0 0 1 17 17v46a15 15 0 0 1-15 15h-24a15 15 0 0 1-15-15v-46a17 17 0 0 1 17-17z';
-const COLLAR_AND_VALVE = 'M16 19v-11a5 5 0 0 1 5-5h18a5 5 0 0 1 5 5v11M25 11h10M30 11v8';
-
-const band = (top: number, bottom: number) => `M0 ${top}H${WIDTH}V${bottom}H0z`;
+import { BODY, gasBand, HEIGHT, OUTLINE, SHOULDER_BAND, WIDTH } from './cylinderShape';
 
 interface CylinderGlyphProps {
   refrigerantId: string;
@@ -33,8 +23,6 @@ export const CylinderGlyph = memo(function CylinderGlyph({
   const colors = useColors();
   const bodyId = useId();
   const clipPath = `url(#${bodyId})`;
-  const brim = recovery ? SHOULDER_BOTTOM : BODY_TOP;
-  const surface = BODY_BOTTOM - level * (BODY_BOTTOM - brim);
   return (
     <View aria-hidden>
       <Svg width={(height * WIDTH) / HEIGHT} height={height} viewBox={`0 0 ${WIDTH} ${HEIGHT}`}>
@@ -44,12 +32,10 @@ export const CylinderGlyph = memo(function CylinderGlyph({
           </ClipPath>
         </Defs>
         <Path d={BODY} fill={colors.field} />
-        <Path d={band(surface, BODY_BOTTOM)} fill={gasColor(refrigerantId)} clipPath={clipPath} />
-        {recovery && (
-          <Path d={band(BODY_TOP, SHOULDER_BOTTOM)} fill={RECOVERY_SHOULDER} clipPath={clipPath} />
-        )}
+        <Path d={gasBand(level, recovery)} fill={gasColor(refrigerantId)} clipPath={clipPath} />
+        {recovery && <Path d={SHOULDER_BAND} fill={RECOVERY_SHOULDER} clipPath={clipPath} />}
         <Path
-          d={BODY + COLLAR_AND_VALVE}
+          d={OUTLINE}
           fill="none"
           stroke={colors.primary}
           strokeWidth={height < 64 ? 3 : 2.2}
