@@ -2,7 +2,7 @@ import type { Platform } from '../src/platform';
 import { onEscapeKey } from './standIns/backButton';
 import { BrowserDatePicker } from './standIns/DatePicker';
 import { downloadFile } from './standIns/download';
-import { browserNetwork } from './standIns/network';
+import { browserNetwork, browserSync } from './standIns/network';
 import { openBrowserSqlite } from './standIns/sqlite';
 import { browserStorage } from './standIns/storage';
 import { webcamScanner } from './standIns/Webcam';
@@ -26,5 +26,6 @@ export function browserPlatform(phone: string | null): Platform {
     network: browserNetwork,
     onBackButton: onEscapeKey,
     clock: Date,
+    sync: browserSync,
   };
 }

@@ -1,4 +1,6 @@
 import type { ComponentType } from 'react';
+import type { Invitation } from './domain/syncCode';
+import type { SyncClient } from './sync/client';
 
 /** Everything that an entry point hands to `<App>`: the one seam between the app and its device. */
 export interface Platform {
@@ -12,6 +14,14 @@ export interface Platform {
   /** Takes over the back button until the returned function is called. The latest handler wins. */
   onBackButton(handler: () => void): () => void;
   clock: Clock;
+  sync: SyncAccess;
+}
+
+export interface SyncAccess {
+  /** The server that a sync code alone leads to, or null if this build has none. */
+  serverAddress: string | null;
+  /** Aborting the signal fails the client's requests, present and future. */
+  connect(invitation: Invitation, signal?: AbortSignal): SyncClient;
 }
 
 export type SqlValue = string | number | null;

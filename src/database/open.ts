@@ -1,4 +1,4 @@
-import sql from 'sql-template-tag';
+import sql, { raw } from 'sql-template-tag';
 import { v7 as uuid } from 'uuid';
 import { STARTER_REFRIGERANTS } from '../domain/refrigerants';
 import { createRow, OLDEST_STAMP } from '../domain/rows';
@@ -17,6 +17,15 @@ async function startJournal(db: Db): Promise<void> {
     db,
     STARTER_REFRIGERANTS.map(gas => createRow('refrigerants', gas, OLDEST_STAMP)),
   );
+}
+
+/** Empties every table and begins again under a new id. */
+export async function restartJournal(db: Db): Promise<void> {
+  const tables = await db.all<{ name: string }>(
+    sql`SELECT name FROM sqlite_schema WHERE type = 'table' AND name NOT LIKE 'sqlite%'`,
+  );
+  for (const { name } of tables) await db.run(sql`DELETE FROM ${raw(name)}`);
+  await startJournal(db);
 }
 
 /** A file that won't open is left exactly as it is. */

@@ -49,6 +49,18 @@ export async function readRows(db: Db, table: Table, ids: readonly string[]): Pr
   }));
 }
 
+export type RowKey = Pick<Row, 'table' | 'id'>;
+
+/** Reads rows of any tables, and gives a function that finds each. */
+export async function lookUpRows(db: Db, keys: readonly RowKey[]) {
+  const found = new Map<Table, Map<string, Row>>();
+  for (const table of new Set(keys.map(key => key.table))) {
+    const ids = keys.filter(key => key.table === table).map(key => key.id);
+    found.set(table, new Map((await readRows(db, table, ids)).map(row => [row.id, row])));
+  }
+  return ({ table, id }: RowKey) => found.get(table)?.get(id);
+}
+
 /** The one way that a record is stored, whether it was saved here or pulled. */
 export async function writeRows(db: Db, rows: readonly Row[]): Promise<void> {
   for (const table of TABLES) {

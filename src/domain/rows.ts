@@ -22,6 +22,40 @@ export const OLDEST_STAMP: Stamp = 0;
 
 export const stampOf = (row: Row, field: string): Stamp => row.stamps?.[field] ?? row.updatedAt;
 
+export const keyOf = ({ table, id }: Pick<Row, 'table' | 'id'>) => `${table}/${id}`;
+
+/** A row from the stamp of every one of its fields. */
+export function stampedRow(
+  { table, id }: Row,
+  fields: Fields,
+  everyStamp: [field: string, Stamp][],
+): Row {
+  const updatedAt = Math.max(...everyStamp.map(([, stamp]) => stamp));
+  const older = everyStamp.filter(([, stamp]) => stamp < updatedAt);
+  return {
+    table,
+    id,
+    fields,
+    updatedAt,
+    ...(older.length > 0 && { stamps: Object.fromEntries(older) }),
+  };
+}
+
+/** How far ahead of the server's clock a stamp may be. */
+const FUTURE_TOLERANCE_MS = 60_000;
+
+export const isFuture = (stamp: Stamp, now: Stamp) => stamp > now + FUTURE_TOLERANCE_MS;
+
+export const lowerFutureStamps = (row: Row, now: Stamp): Row =>
+  stampedRow(
+    row,
+    row.fields,
+    Object.keys(row.fields).map(field => {
+      const stamp = stampOf(row, field);
+      return [field, isFuture(stamp, now) ? now : stamp];
+    }),
+  );
+
 export function createRow<T extends Table>(table: T, record: RecordOf<T>, now: Stamp): Row {
   const { id, ...fields }: { id: string } & Fields = record;
   return { table, id, fields, updatedAt: now };

@@ -3,17 +3,23 @@ import { JournalTooNewError } from '../database/migrations';
 import type { Platform } from '../platform';
 import { openJournal } from '../services/journal';
 import { createStore, type Store } from '../store';
-import { followLifecycle } from '../store/lifecycle';
+import { followLifecycle, followSync } from '../store/lifecycle';
+import { SyncEngine } from '../sync/engine';
 
 export type StartupFailure = 'tooNew' | 'failed';
 
 async function startSession(platform: Platform) {
   const journal = await openJournal(platform);
-  const store = createStore(journal);
-  const stopFollowing = followLifecycle(store, journal);
-  function end() {
-    stopFollowing();
-    return journal.database.close();
+  const sync = await SyncEngine.open(journal, platform.sync).catch(async (error: unknown) => {
+    await journal.database.close();
+    throw error;
+  });
+  const store = createStore({ journal, sync });
+  const followers = [followLifecycle(store, journal), followSync(store, sync, platform.network)];
+  async function end() {
+    for (const stopFollowing of followers) stopFollowing();
+    await sync.close();
+    await journal.database.close();
   }
   return { store, end };
 }

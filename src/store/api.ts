@@ -3,6 +3,7 @@ import type { Db } from '../database/connection';
 import type { Page } from '../database/fragments';
 import type { Journal } from '../services/journal';
 import { Refused, type Refusal } from '../services/refusal';
+import type { SyncEngine } from '../sync/engine';
 
 /** One tag: after any change, whatever is on screen reads the journal again. */
 export const JOURNAL_TAGS = ['Journal'] as const;
@@ -16,19 +17,22 @@ export const api = createApi({
 
 export interface StoreExtra {
   journal: Journal;
+  sync: SyncEngine;
 }
 
 type JournalWork<Arg, Result> = (journal: Journal, arg: Arg) => Promise<Result> | Result;
 
-/** A mutation that changes no record, so that nothing is read again after it. */
-export function running<Result, Arg = void>(work: JournalWork<Arg, Result>) {
+/** An endpoint whose work gives its data, or throws the refusal that becomes its error. */
+export function endpointOf<Result, Arg = void>(
+  work: (extra: StoreExtra, arg: Arg) => Promise<Result> | Result,
+) {
   async function queryFn(
     arg: NoInfer<Arg>,
     { extra }: BaseQueryApi,
   ): Promise<{ data: Result } | { error: Refusal }> {
     try {
       // RTK Query takes undefined for a missing result.
-      return { data: (await work((extra as StoreExtra).journal, arg)) ?? (null as Result) };
+      return { data: (await work(extra as StoreExtra, arg)) ?? (null as Result) };
     } catch (error) {
       if (error instanceof Refused) return { error: error.refusal };
       console.error(error);
@@ -37,6 +41,10 @@ export function running<Result, Arg = void>(work: JournalWork<Arg, Result>) {
   }
   return { queryFn };
 }
+
+/** A mutation that changes no record, so that nothing is read again after it. */
+export const running = <Result, Arg = void>(work: JournalWork<Arg, Result>) =>
+  endpointOf(({ journal }, arg: Arg) => work(journal, arg));
 
 /** A mutation that calls a service. */
 export const saving = <Result, Arg = void>(work: JournalWork<Arg, Result>) => ({

@@ -1,15 +1,15 @@
 import { configureStore } from '@reduxjs/toolkit';
-import type { Journal } from '../services/journal';
 import { api, type StoreExtra } from './api';
 import { phoneSlice, phoneStateOf } from './phone';
+import { syncSlice } from './sync';
 
-export const createStore = (journal: Journal) =>
+export const createStore = (extra: StoreExtra) =>
   configureStore({
-    reducer: { [api.reducerPath]: api.reducer, phone: phoneSlice.reducer },
-    preloadedState: { phone: phoneStateOf(journal) },
+    reducer: { [api.reducerPath]: api.reducer, phone: phoneSlice.reducer, sync: syncSlice.reducer },
+    preloadedState: { phone: phoneStateOf(extra.journal), sync: extra.sync.status },
     middleware: defaults =>
       defaults({
-        thunk: { extraArgument: { journal } satisfies StoreExtra },
+        thunk: { extraArgument: extra },
         // Both walk every cached row on every action, and the rows come from SQLite as plain data.
         immutableCheck: false,
         serializableCheck: false,

@@ -1,10 +1,15 @@
 import { AppState } from 'react-native';
 import { dayOf } from '../domain/calendar';
+import type { Network } from '../platform';
 import type { Journal } from '../services/journal';
 import { isUnlocked } from '../services/managerLock';
+import type { SyncEngine } from '../sync/engine';
+import { keepInSync } from '../sync/schedule';
 import type { Store } from '.';
+import { api, JOURNAL_TAGS } from './api';
 import { managerApi } from './manager';
 import { phoneSlice } from './phone';
+import { syncSlice } from './sync';
 
 const TICK_MS = 5_000;
 
@@ -28,5 +33,22 @@ export function followLifecycle(store: Store, journal: Journal): () => void {
   return () => {
     clearInterval(timer);
     subscription.remove();
+  };
+}
+
+/** Syncs while the app is open, and keeps the store in step with what that brings. */
+export function followSync(store: Store, sync: SyncEngine, network: Network): () => void {
+  const stopListening = sync.listen(event => {
+    if (event === 'status') store.dispatch(syncSlice.actions.statusChanged(sync.status));
+    if (event === 'records') store.dispatch(api.util.invalidateTags([...JOURNAL_TAGS]));
+  });
+  const schedule = keepInSync(sync, network);
+  const subscription = AppState.addEventListener('change', state => {
+    if (state === 'active') schedule.nudge();
+  });
+  return () => {
+    subscription.remove();
+    schedule.stop();
+    stopListening();
   };
 }

@@ -84,10 +84,16 @@ const caches = [
 ];
 
 const bookkeeping = [
-  'CREATE TABLE journal (id TEXT NOT NULL)',
+  `CREATE TABLE journal (
+    id TEXT NOT NULL, companyId TEXT, isJoining INTEGER NOT NULL DEFAULT 0)`,
   // One row for each save that the server has yet to accept. `rowKeys` is JSON: [table, id] pairs.
   `CREATE TABLE pendingChanges (
-    position INTEGER PRIMARY KEY, id TEXT NOT NULL UNIQUE, rowKeys TEXT NOT NULL)`,
+    position INTEGER PRIMARY KEY, id TEXT NOT NULL UNIQUE, rowKeys TEXT NOT NULL, rejection TEXT)`,
+  'CREATE INDEX rejectedChanges ON pendingChanges (position) WHERE rejection IS NOT NULL',
+  // Cylinders that a pull has touched and has yet to refold.
+  'CREATE TABLE staleCylinders (id TEXT PRIMARY KEY) WITHOUT ROWID',
+  // Pulled rows that only a later version can read.
+  'CREATE TABLE unreadRows (rowKey TEXT PRIMARY KEY) WITHOUT ROWID',
 ];
 
 export const journalSchema = [...records, ...caches, ...bookkeeping];

@@ -88,4 +88,15 @@ export const refusals = {
     '{{tag}} would still hold {{netLb, lb}} of {{heldGas}} at its {{entry}} of {{date, day}}. Mend that entry first.',
   upsets_recoveredGasDiscarded:
     '{{tag}} would still hold {{netLb, lb}} of recovered gas at its {{entry}} of {{date, day}}. Mend that entry first.',
+
+  // Joining a company.
+  join_badCode: 'Sync code not recognised. Check it, or ask the office for the current one.',
+  join_throttled: 'Too many wrong codes. Check this one, then try again in a minute.',
+  join_unreachable: 'Can’t reach {{host}}. Check the signal and the server address.',
+  join_timeout: '{{host}} didn’t answer in time. Try again with a better signal.',
+  join_serverDown: '{{host}} is having trouble. Try again in a few minutes.',
+  join_strangeReply:
+    '{{host}} didn’t answer as a Tarebook server does. Check the address, or sign in to this Wi-Fi.',
+  join_changesWaiting:
+    'That code is for {{company}}, and this phone has changes that its present company hasn’t received. Sync them first.',
 } as const;

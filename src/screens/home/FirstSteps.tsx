@@ -8,7 +8,9 @@ import { Text } from '../../components/Text';
 import type { Overview } from '../../database/overview';
 import { t } from '../../i18n';
 import { useAppNavigation } from '../../routes';
+import { useSyncStatus } from '../../store/sync';
 import { SiteSheet } from '../sites/SiteSheet';
+import { SyncStanding } from '../sync/SyncStanding';
 
 function Welcome() {
   return (
@@ -32,6 +34,9 @@ function Welcome() {
 export function FirstSteps({ hasCylinders, hasSites }: Overview) {
   const navigation = useAppNavigation();
   const openSheet = useOpenSheet();
+  const { standing, progress } = useSyncStatus();
+  // Until a first sync ends, what seems missing may be on its way.
+  if (progress !== null) return <SyncStanding />;
   if (hasCylinders && hasSites) return null;
 
   const isBlank = !hasCylinders && !hasSites;
@@ -50,7 +55,9 @@ export function FirstSteps({ hasCylinders, hasSites }: Overview) {
           {!hasCylinders &&
             step('cylinder', 'propane-tank-outline', () => navigation.navigate('NewCylinder'))}
           {!hasSites && step('site', 'office-building-outline', () => openSheet(SiteSheet, {}))}
-          {isBlank && step('join', 'cloud-sync-outline', () => navigation.navigate('Sync'))}
+          {isBlank &&
+            standing !== 'joined' &&
+            step('join', 'cloud-sync-outline', () => navigation.navigate('Sync'))}
         </Rows>
       </Card>
     </>

@@ -14,6 +14,7 @@ import { t } from '../../i18n';
 import { useAppNavigation } from '../../routes';
 import { useOverviewQuery } from '../../store/home';
 import { useCompanyNameQuery } from '../../store/settings';
+import { SyncStatusButton } from '../sync/SyncStatusButton';
 import { AlertsSection } from './AlertsSection';
 import { FirstSteps } from './FirstSteps';
 
@@ -46,6 +47,7 @@ function Masthead() {
           {useCompanyNameQuery().data || t('home.tagline')}
         </Text>
       </View>
+      <SyncStatusButton />
     </>
   );
 }

@@ -1,3 +1,4 @@
 import type { Screens } from '../../routes';
+import { SyncScreen } from './SyncScreen';
 
-export const syncScreens = {} satisfies Screens;
+export const syncScreens = { Sync: SyncScreen } satisfies Screens;
