@@ -10,8 +10,9 @@ import { RecordSheet, useRecordSubmit } from '../../components/forms/RecordSheet
 import { SelectField } from '../../components/forms/SelectField';
 import { MoneyField, TextField } from '../../components/forms/TextField';
 import { useZodForm } from '../../components/forms/useZodForm';
+import { useAskManager } from '../../components/gates/useAttempt';
 import { Split } from '../../components/layout';
-import type { SheetProps } from '../../components/sheets/SheetHost';
+import { useOpenSheet, type SheetProps } from '../../components/sheets/SheetHost';
 import { Text } from '../../components/Text';
 import { parseDecimal } from '../../domain/decimal';
 import { FALLBACK_GRAVITY } from '../../domain/fill';
@@ -23,7 +24,7 @@ import { useAddRefrigerantMutation, useEditRefrigerantMutation } from '../../sto
 // Wide enough for every refrigerant from ethane to R-11, in thousandths.
 const GRAVITY = { least: 300, most: 2000 };
 
-export const gravityText = (thousandths: number) => String(thousandths / 1000);
+const gravityText = (thousandths: number) => String(thousandths / 1000);
 
 const schema = z.object({
   code: requiredTextRule('name'),
@@ -97,4 +98,10 @@ export function RefrigerantSheet({ gas, close }: SheetProps<Refrigerant> & { gas
       />
     </RecordSheet>
   );
+}
+
+export function useEditRefrigerant() {
+  const askManager = useAskManager();
+  const openSheet = useOpenSheet();
+  return async (gas: Refrigerant) => (await askManager()) && openSheet(RefrigerantSheet, { gas });
 }

@@ -1,3 +1,4 @@
 import type { Screens } from '../../routes';
+import { SettingsScreen } from './SettingsScreen';
 
-export const settingsScreens = {} satisfies Screens;
+export const settingsScreens = { Settings: SettingsScreen } satisfies Screens;
