@@ -1,13 +1,14 @@
 import { accepted, turnedDown, type Parsed } from './parsed';
+import { plainTyping } from './text';
 
 const THOUSANDS = /^[1-9]\d{0,2}(,\d{3})+(\.\d*)?$/;
 
 /** Reads a typed number as a whole count of 10^-places, rounding half up without floats. */
 export function parseDecimal(typed: string, places: number): Parsed<number> {
-  const text = typed.trim();
+  const text = plainTyping(typed);
   if (text === '') return turnedDown('blank');
-  if (/^[-−–]/.test(text)) return turnedDown('negative');
-  if (/^[\d.,]+e[+-]?\d+$/i.test(text)) return turnedDown('exponent');
+  if (text.startsWith('-')) return turnedDown('negative');
+  if (/^[\d.,]+e[+-]?\d+$/.test(text)) return turnedDown('exponent');
 
   const plain = text.replace(/,/g, THOUSANDS.test(text) ? '' : '.');
   if (!/^[\d.]+$/.test(plain) || !/\d/.test(plain)) return turnedDown('notANumber');

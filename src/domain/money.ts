@@ -1,5 +1,6 @@
 import { divideRounded, groupThousands, minusSign, parseDecimal, plainHundredths } from './decimal';
 import { turnedDown, type Parsed } from './parsed';
+import { plainTyping } from './text';
 import type { Weight } from './weight';
 
 /** Whole cents. Every field named `…Usd` or `…PerLb` holds these. */
@@ -7,15 +8,9 @@ export type Cents = number;
 
 export const MAX_CENTS: Cents = 999_999_99;
 
-/** Reads `60`, `$1,250.00` or `12,50`. */
+/** Reads `60`, `$1,250.00`, `$60/lb` or `12,50`. */
 export function parseMoney(typed: string): Parsed<Cents> {
-  const amount = parseDecimal(
-    typed
-      .normalize('NFKC')
-      .trim()
-      .replace(/^\$|(\$|usd)$/gi, ''),
-    2,
-  );
+  const amount = parseDecimal(plainTyping(typed).replace(/^\$|(\$|usd|\/ ?lb)$/g, ''), 2);
   return amount.ok && amount.value > MAX_CENTS ? turnedDown('amountTooLarge') : amount;
 }
 

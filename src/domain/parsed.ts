@@ -4,6 +4,7 @@ export type InputProblem =
   | 'exponent'
   | 'twoDecimalPoints'
   | 'notANumber'
+  | 'metric'
   | 'tooManyOunces'
   | 'fractionBesideOunces'
   | 'weightTooLarge'

@@ -1,22 +1,24 @@
 import type { Refrigerant, SafetyClass } from './records';
+import { plainTyping } from './text';
 
 const MIXED_CODE = 'MIXED';
-const DESIGNATION = /^(?:r|hcfc|hfc|hfo|cfc)?(\d{2,4})([a-z]{0,4})(?:\(([ez])\))?$/;
+const DESIGNATION = /^(?:r|hcfc|hfc|hfo|cfc)?([1-9]\d{1,3})([a-z]{0,4})(?:\(([ez])\))?$/;
 const BLEND_NUMBER = /^[45]\d\d$/;
+// R-407A and R-407C are different gases, so a 400 number means nothing without its letter.
+const WHOLE_BLEND = /^(4\d\d[a-z]|5\d\d[a-z]?)$/;
 
 /**
  * Writes `r410a`, `R 410A` or `410A` as R-410A, or gives null for what is no refrigerant number.
  * Blends take a capital letter and isomers a small one (R-134a).
  */
 export function normalizeCode(typed: string): string | null {
-  const text = typed
-    .normalize('NFKC')
-    .toLowerCase()
-    .replace(/[\s\-‐–]/g, '');
+  const text = plainTyping(typed).replace(/[ -]/g, '');
   if (text === MIXED_CODE.toLowerCase()) return MIXED_CODE;
   const [, number, letters = '', isomer] = DESIGNATION.exec(text) ?? [];
   if (!number) return null;
-  const suffix = BLEND_NUMBER.test(number) ? letters.toUpperCase() : letters;
+  const isBlend = BLEND_NUMBER.test(number);
+  if (isBlend && !WHOLE_BLEND.test(number + letters)) return null;
+  const suffix = isBlend ? letters.toUpperCase() : letters;
   return `R-${number}${suffix}${isomer ? `(${isomer.toUpperCase()})` : ''}`;
 }
 

@@ -18,6 +18,12 @@ export const tidyText = (text: string) =>
 /** As `tidyText`, on one line with single spaces. */
 export const tidyLine = (text: string) => tidyText(text).replace(/\s+/g, ' ');
 
+/** A typed figure, date or code, in lower case, with any keyboard's digits and dashes made plain. */
+export const plainTyping = (text: string) =>
+  tidyLine(text.normalize('NFKC'))
+    .replace(/[\u2010-\u2015\u2212]/g, '-')
+    .toLowerCase();
+
 /** What names are compared by, so that "Truck 2" and "truck2" are one truck. */
 export const nameKey = (name: string) => tidyText(name).replace(/\s+/g, '').toLowerCase();
 

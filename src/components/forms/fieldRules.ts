@@ -43,8 +43,11 @@ export const workDayRule = (today: Day) =>
   dayRule(today).refine(day => day <= today, t('refusals.futureDate'));
 
 export const wholeNumberRule = (least: number, most: number) =>
-  parsedRule(typed => parseDecimal(typed, 2))
-    .transform(hundredths => hundredths / 100)
+  requiredTextRule('name')
+    .transform(typed => {
+      const hundredths = parseDecimal(typed, 2);
+      return hundredths.ok ? hundredths.value / 100 : NaN;
+    })
     .refine(
       count => Number.isInteger(count) && count >= least && count <= most,
       t('input.wholeNumberBetween', { least, most }),

@@ -22,6 +22,9 @@ const breachBy = (excessLb: Weight, fault: Fault): Breach | null =>
 const implausible = (cylinder: FoldedCylinder, netLb: Weight) =>
   breachBy(-netLb, 'belowTare') ?? breachBy(netLb - mostPlausibleNet(cylinder), 'readingTooHigh');
 
+const mismatched = (before: CylinderState, entry: FoldedEntry) =>
+  breachIf(entry.refrigerantId !== before.refrigerantId, 'wrongGas');
+
 export function moveOf(cylinder: FoldedCylinder, before: CylinderState, entry: FoldedEntry): Move {
   const away = breachIf(!isOnHand(before.status), 'usedWhileAway');
   const readNetLb =
@@ -37,7 +40,7 @@ export function moveOf(cylinder: FoldedCylinder, before: CylinderState, entry: F
         movedLb: Math.max(readNetLb, 0),
         breach:
           breachIf(isOnHand(before.status), 'receivedWhileHere') ??
-          breachIf(before.status === 'retired', 'usedWhileAway') ??
+          breachIf(before.status === 'retired', 'receivedWhileRetired') ??
           implausible(cylinder, readNetLb),
       };
     case 'charge':
@@ -55,11 +58,12 @@ export function moveOf(cylinder: FoldedCylinder, before: CylinderState, entry: F
     case 'weigh':
       return { ...unmoved, netLb: readNetLb, breach: away ?? breachBy(-readNetLb, 'belowTare') };
     case 'reclaim':
-      return { netLb: 0, heading: 'sent', movedLb: entry.lb, breach: away };
+      return { netLb: 0, heading: 'sent', movedLb: entry.lb, breach: away ?? mismatched(before, entry) };
     case 'empty':
       return emptying(cylinder, before, entry, away);
     case 'delete':
-      return emptying(cylinder, before, entry, null);
+      // A second phone's deletion can arrive after the cylinder has been restored.
+      return cylinder.deleted ? emptying(cylinder, before, entry, null) : { ...unmoved, breach: null };
     case 'return':
     case 'retire':
       return emptying(cylinder, before, entry, before.status === 'at_reclaim' ? null : away);
@@ -71,7 +75,7 @@ function lineMove(cylinder: FoldedCylinder, before: CylinderState, entry: Folded
   const startLb = reading === null ? before.netLb : reading - cylinder.tareLb;
   const isRecoveryCylinder = cylinder.type === 'recovery';
   const unsound =
-    breachIf(entry.refrigerantId !== before.refrigerantId, 'wrongGas') ??
+    mismatched(before, entry) ??
     (reading === null ? null : implausible(cylinder, startLb));
 
   if (entry.kind === 'recover') {

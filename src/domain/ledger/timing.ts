@@ -10,6 +10,8 @@ export interface When {
 }
 
 const LAST_MINUTE: TimeOfDay = '23:59:00.000';
+// More than one, so that a line can later be placed between two entries.
+const SPACING_MS = 10;
 
 /**
  * Places a new entry. With no time given it goes last on its day. No two entries of a cylinder
@@ -23,7 +25,7 @@ export function momentFor(when: When, entries: readonly FoldedEntry[], now: numb
     .sort();
   let time = when.time ?? (date === dayOf(now) ? timeOf(now) : LAST_MINUTE);
   for (const other of taken) {
-    if (when.time ? other === time : other >= time) time = shiftTime(other, 1);
+    if (when.time ? other === time : other >= time) time = shiftTime(other, SPACING_MS);
   }
   return { date, time };
 }

@@ -26,6 +26,7 @@ export type Heading = keyof typeof HEADING_SIGNS;
 export type Fault =
   | 'usedWhileAway'
   | 'receivedWhileHere'
+  | 'receivedWhileRetired'
   | 'wrongGas'
   | 'notRecoveryCylinder'
   | 'mixedPutBack'

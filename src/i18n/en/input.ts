@@ -6,6 +6,7 @@ const problems = {
   exponent: 'Write the number out in full, without “e”.',
   twoDecimalPoints: 'This has more than one decimal point.',
   notANumber: 'Use digits, such as 3.5.',
+  metric: 'Weights are in pounds. Switch the scale to lb.',
   tooManyOunces: 'Ounces must be under 16 when there are pounds too.',
   fractionBesideOunces: 'Use whole pounds when there are ounces too.',
   weightTooLarge: 'The most that can be entered is 9,999.99 lb.',

@@ -24,10 +24,10 @@ export const refusals = {
   rentalNeedsSupplier: 'Choose who it is rented from.',
   returnNeedsSupplier: 'Choose who it goes back to.',
   alreadyThere: '{{tag}} is already there.',
-  sameGas: '{{tag}} is already an {{gas}} cylinder.',
+  sameGas: '{{tag}} is already set to {{gas}}.',
   shipmentTooLarge: '{{lb, lb}} is more than {{tag}} holds. Its capacity is {{capacityLb, lb}}.',
   deliveryIsEmpty: 'Add at least one cylinder.',
-  notARefrigerantCode: 'Use the refrigerant’s number, such as R-507A.',
+  notARefrigerantCode: 'Use the refrigerant’s number with its letter, such as R-407A.',
   refrigerantExists: '{{code}} is already in the list.',
 
   orderIsEmpty: 'Add a line, or keep the order open.',
@@ -51,6 +51,8 @@ export const refusals = {
     '{{tag}} wasn’t on hand at that time on {{date, day}}. Check the date and time, or receive it first.',
   receivedWhileHere:
     '{{tag}} was still on hand on {{date, day}}. Record its return first, or check the date.',
+  receivedWhileRetired:
+    '{{tag}} has been retired, so it can’t be received. A manager can void its retirement.',
   wrongGas: 'This line is {{gas}}, but {{tag}} holds {{heldGas}}.',
   notRecoveryCylinder: '{{tag}} isn’t a recovery cylinder. Recovered gas can only go into one.',
   mixedPutBack: '{{tag}} holds mixed gas, which can’t go into equipment. Send it for reclamation.',
@@ -67,11 +69,13 @@ export const refusals = {
 
   // A fault that the change would cause in another entry.
   upsets_usedWhileAway:
-    '{{tag}} would not have been on hand for its {{entry}} of {{date, day}}. Check the date, or mend that entry first.',
+    '{{tag}} would not have been on hand for its {{entry}} of {{date, day}}. Check the date, or correct that entry first.',
   upsets_receivedWhileHere:
-    '{{tag}} would still have been on hand at its {{entry}} of {{date, day}}. Check the date, or mend that entry first.',
+    '{{tag}} would still have been on hand at its {{entry}} of {{date, day}}. Check the date, or correct that entry first.',
+  upsets_receivedWhileRetired:
+    '{{tag}} has a {{entry}} of {{date, day}}, so it can’t have been retired before then. Check the date.',
   upsets_wrongGas:
-    'The {{entry}} of {{date, day}} is {{gas}}, but {{tag}} would then hold {{heldGas}}.',
+    'The {{entry}} of {{date, day}} is {{gas}}, but {{tag}} would then hold {{heldGas}}. Void that entry first.',
   upsets_notRecoveryCylinder:
     'The {{entry}} of {{date, day}} needs {{tag}} to be a recovery cylinder.',
   upsets_mixedPutBack:
@@ -81,13 +85,13 @@ export const refusals = {
   upsets_readingTooHigh:
     'The {{entry}} of {{date, day}} read {{readingLb, lb}}, too heavy for a tare of {{tareLb, lb}} and a capacity of {{capacityLb, lb}}.',
   upsets_belowZero:
-    'The {{entry}} of {{date, day}} would then overdraw {{tag}} by {{excessLb, lb}}. Check the figures, or mend that entry first.',
+    'The {{entry}} of {{date, day}} would then overdraw {{tag}} by {{excessLb, lb}}. Check the figures, or correct that entry first.',
   upsets_overLimit:
-    'The {{entry}} of {{date, day}} would then overfill {{tag}} by {{excessLb, lb}}. Check the figures, or mend that entry first.',
+    'The {{entry}} of {{date, day}} would then overfill {{tag}} by {{excessLb, lb}}. Check the figures, or correct that entry first.',
   upsets_gasChangedWhileHolding:
-    '{{tag}} would still hold {{netLb, lb}} of {{heldGas}} at its {{entry}} of {{date, day}}. Mend that entry first.',
+    '{{tag}} would still hold {{netLb, lb}} of {{heldGas}} at its {{entry}} of {{date, day}}. Correct or void that entry first.',
   upsets_recoveredGasDiscarded:
-    '{{tag}} would still hold {{netLb, lb}} of recovered gas at its {{entry}} of {{date, day}}. Mend that entry first.',
+    '{{tag}} would still hold {{netLb, lb}} of recovered gas at its {{entry}} of {{date, day}}. Correct or void that entry first.',
 
   // Joining a company.
   join_badCode: 'Sync code not recognised. Check it, or ask the office for the current one.',
