@@ -1,17 +1,17 @@
-import { readEntryRecords } from '../database/entries';
 import { actionOf, type Moment } from '../domain/ledger/entries';
 import type { When } from '../domain/ledger/timing';
 import type { Entry } from '../domain/records';
-import { MIXED_ID } from '../domain/refrigerants';
 import type { Weight } from '../domain/weight';
 import type { Change } from './change';
 import { reading, requirePlausibleReading, requirePlausibleShipment } from './cylinderActions';
 import type { Ledger } from './ledger';
 import { weightsOf, type LineKind, type Measure } from './lines';
-import { equipmentAt, type Workplace } from './orders';
+import type { Workplace } from './orders';
 import { locate, type Place } from './places';
 import { refuse } from './refusal';
+import { rehouse } from './rehousing';
 import { managerService } from './service';
+import { arrivalOf, followArrival } from './stays';
 import { consequenceOf, findMendable } from './voids';
 
 type PlainField =
@@ -50,8 +50,11 @@ export async function replaceEntry(
     field,
   }: { entry: Entry; mends: Partial<Entry>; reason: string; field?: string },
 ): Promise<Entry> {
+  const beganStay = arrivalOf(ledger)?.id === entry.id;
   await change.voidEntry(ledger, entry, reason);
-  return change.addEntry(ledger, { ...entry, ...mends, correctsId: entry.id }, field);
+  const replacement = change.addEntry(ledger, { ...entry, ...mends, correctsId: entry.id }, field);
+  if (beganStay) await followArrival(change, ledger, entry, replacement);
+  return replacement;
 }
 
 /** Voids an entry and writes its replacement, checked together, so it works after the cylinder has gone. */
@@ -99,7 +102,7 @@ async function mendsFor(
       return {
         ...given(correction, action === 'charge' ? 'leak' : 'disposal'),
         ...remeasure(ledger, entry, action, moment, correction.measure),
-        ...(await rehouse(change, entry, moment, correction)),
+        ...(await rehouse(change, entry, moment.date, correction.workplace)),
       };
     case 'opening':
     case 'acquire':
@@ -149,56 +152,4 @@ function remeasure(
   return weights.beforeGrossLb === entry.beforeGrossLb
     ? { ...weights, weighed: entry.weighed }
     : weights;
-}
-
-/** An order follows its only line. A line that leaves others behind gets an order of its own. */
-async function rehouse(
-  change: Change,
-  entry: Entry,
-  { date }: Moment,
-  correction: Correction,
-): Promise<Partial<Entry>> {
-  const order = await change.find('serviceOrders', entry.serviceOrderId ?? refuse('notFound'));
-  const { siteId, equipmentId } = correction.workplace ?? order;
-  const isElsewhere = siteId !== order.siteId || equipmentId !== order.equipmentId;
-  if (isElsewhere) await requireSameGas(change, entry, { siteId, equipmentId });
-
-  const lines = await readEntryRecords(change.db, { serviceOrderId: order.id });
-  if (lines.every(line => line.voided || line.id === entry.id)) {
-    await change.edit('serviceOrders', order.id, {
-      siteId,
-      equipmentId,
-      ...(date !== entry.date && { date }),
-    });
-    return { siteId, equipmentId };
-  }
-  if (!isElsewhere) return {};
-  const own = {
-    ...order,
-    id: undefined,
-    siteId,
-    equipmentId,
-    date,
-    notes: '',
-    createdAt: change.instant,
-  };
-  return {
-    siteId,
-    equipmentId,
-    serviceOrderId: change.create('serviceOrders', { ...own, status: 'closed' }).id,
-  };
-}
-
-async function requireSameGas(change: Change, entry: Entry, workplace: Workplace): Promise<void> {
-  const equipment = await equipmentAt(change, workplace);
-  if (!equipment || [equipment.refrigerantId, MIXED_ID].includes(entry.refrigerantId)) return;
-  const [gas, heldGas] = [
-    await change.gas(entry.refrigerantId),
-    await change.gas(equipment.refrigerantId),
-  ];
-  refuse(
-    'equipmentTakesOtherGas',
-    { name: equipment.name, gas: gas.code, heldGas: heldGas.code },
-    'equipmentId',
-  );
 }

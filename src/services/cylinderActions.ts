@@ -132,7 +132,8 @@ export const returnCylinder = cylinderAction(
       ...termsOf(ledger.cylinder),
       kind: 'return',
       lb: heldLb,
-      supplierId,
+      // Past months list a rental under who it was rented from, wherever it was handed in.
+      ...(ledger.cylinder.ownership === 'owned' && { supplierId }),
       locationType: 'supplier',
       locationLabel: supplier.name,
     });

@@ -44,7 +44,7 @@ export const receiveStock = service(async (change, delivery: Delivery) => {
     await underField(`lines.${index}`, async () => {
       const ledger =
         'cylinderId' in line
-          ? await welcomeBack(change, line, supplierId, date)
+          ? await welcomeBack(change, line, delivery)
           : await enrol(change, line, supplierId, date);
       const { tag } = ledger.cylinder;
       const twin = received.findIndex(other => tagKey(other.tag) === tagKey(tag));
@@ -83,31 +83,23 @@ async function enrol(
   });
 }
 
-async function welcomeBack(
-  change: Change,
-  line: ReturningLine,
-  supplierId: string | null,
-  date: Day,
-): Promise<Ledger> {
+async function welcomeBack(change: Change, line: ReturningLine, delivery: Delivery) {
   const ledger = await change.liveLedger(line.cylinderId);
   const { cylinder } = ledger;
+  const moment = change.moment(ledger, delivery);
   await change.editCylinder(ledger, { dotExpiry: line.dotExpiry });
 
   // Coming back from the reclaimer continues a stay, on the terms that it had.
-  if (ledger.state().status === 'returned') {
+  if (ledger.stateAt(moment).status === 'returned') {
     const {
       ownership = cylinder.ownership,
       depositUsd = cylinder.depositUsd,
       rentalDueDate = null,
     } = line;
-    const asked = {
-      ownership,
-      depositUsd,
-      rentalDueDate,
-      supplierId: supplierId ?? cylinder.supplierId,
-    };
+    const supplierId = delivery.supplierId ?? cylinder.supplierId;
+    const asked = { ownership, depositUsd, rentalDueDate, supplierId };
     await change.editCylinder(ledger, {
-      ...(await settleTerms(change, asked, date)),
+      ...(await settleTerms(change, asked, moment.date)),
       costUsd: line.costUsd ?? null,
     });
   }

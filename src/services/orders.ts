@@ -1,5 +1,5 @@
 import type { When } from '../domain/ledger/timing';
-import type { ServiceOrder } from '../domain/records';
+import type { Entry, ServiceOrder } from '../domain/records';
 import type { Change } from './change';
 import { addLine, needsExpiryConfirmation, placeLine, type LineInput } from './lines';
 import { refuse, underField } from './refusal';
@@ -30,7 +30,7 @@ export async function equipmentAt(change: Change, { siteId, equipmentId }: Workp
   return equipment;
 }
 
-async function addVisit(change: Change, order: ServiceOrder, visit: Visit): Promise<void> {
+async function addVisit(change: Change, order: ServiceOrder, visit: Visit): Promise<Entry[]> {
   if (visit.lines.length > MAX_ORDER_LINES) refuse('tooManyLines', { most: MAX_ORDER_LINES });
   const context = {
     date: change.workDate(visit.date),
@@ -40,17 +40,19 @@ async function addVisit(change: Change, order: ServiceOrder, visit: Visit): Prom
     siteId: order.siteId,
     equipment: await equipmentAt(change, order),
   };
+  const entries: Entry[] = [];
   for (const [index, line] of visit.lines.entries()) {
     const field = `lines.${index}`;
     await underField(field, async () => {
       const placed = await placeLine(change, context, line);
-      await addLine(change, context, placed, line, field);
+      entries.push(await addLine(change, context, placed, line, field));
       if (needsExpiryConfirmation(placed, line.kind) && !line.confirmExpired) {
         const { tag, dotExpiry } = placed.ledger.cylinder;
         refuse('dotExpired', { tag, date: dotExpiry }, 'confirmExpired');
       }
     });
   }
+  return entries;
 }
 
 export const saveOrder = service(async (change, input: OrderInput) => {
@@ -65,8 +67,11 @@ export const saveOrder = service(async (change, input: OrderInput) => {
     voidReason: null,
     createdAt: change.instant,
   });
-  await addVisit(change, order, input);
-  return order;
+  // Lines placed before a weighing can fall on an earlier day, and the order goes with them.
+  const lineDates = (await addVisit(change, order, input)).map(line => line.date);
+  const date = lineDates.sort().at(-1) ?? order.date;
+  await change.edit('serviceOrders', order.id, { date });
+  return { ...order, date };
 });
 
 /** Adds lines, or none, to an open order, and closes it unless it is to be kept open. */

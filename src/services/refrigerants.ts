@@ -12,8 +12,11 @@ export const addRefrigerant = service(
   async (change, input: RefrigerantInput) => {
     const code = normalizeCode(input.code) ?? refuse('notARefrigerantCode', {}, 'code');
     const id = refrigerantIdOf(code);
-    if (await readRecord(change.db, 'refrigerants', id))
-      refuse('refrigerantExists', { code }, 'code');
+    // The trade says "134" for R-134a and "507" for R-507A.
+    const listed =
+      (await readRecord(change.db, 'refrigerants', id)) ??
+      (await readRecord(change.db, 'refrigerants', `${id}a`));
+    if (listed) refuse('refrigerantExists', { code: listed.code }, 'code');
 
     // Another phone may have added this gas too, so what is left blank here must not outrank it.
     const blank = {

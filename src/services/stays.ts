@@ -1,6 +1,7 @@
 import { shiftDay, type Day } from '../domain/calendar';
-import type { Cylinder } from '../domain/records';
+import type { Cylinder, Entry } from '../domain/records';
 import type { Change } from './change';
+import type { Ledger } from './ledger';
 import { refuse } from './refusal';
 
 /** The terms on which the company holds a cylinder, from when it arrives until it goes. */
@@ -26,4 +27,45 @@ export async function settleTerms(change: Change, asked: Terms, received: Day): 
     ...terms,
     rentalDueDate: terms.rentalDueDate ?? shiftDay(received, supplier.rentalDays),
   };
+}
+
+/** The receipt that began the latest stay. Coming back from the reclaimer begins none. */
+export const arrivalOf = (ledger: Ledger) =>
+  ledger
+    .fold()
+    .steps.filter(({ entry, before }) => entry.kind === 'acquire' && before.status === 'returned')
+    .at(-1)?.entry;
+
+/** With its latest stay voided, a cylinder shows the terms on which it was last returned. */
+export async function revertTerms(change: Change, ledger: Ledger): Promise<void> {
+  const ending = ledger
+    .fold()
+    .steps.filter(({ entry }) => entry.kind === 'return')
+    .at(-1)?.entry;
+  if (!ending?.ownership) return;
+  await change.editCylinder(ledger, {
+    ...termsOf({ ...ending, ownership: ending.ownership }),
+    costUsd: arrivalOf(ledger)?.costUsd,
+  });
+}
+
+/** The terms that came from a receipt follow its correction. Those that a person set stay. */
+export async function followArrival(
+  change: Change,
+  ledger: Ledger,
+  wrong: Entry,
+  right: Entry,
+): Promise<void> {
+  const { cylinder } = ledger;
+  if (cylinder.costUsd === wrong.costUsd)
+    await change.editCylinder(ledger, { costUsd: right.costUsd });
+  if (right.supplierId === wrong.supplierId && right.date === wrong.date) return;
+
+  const usual = await settleTerms(change, { ...cylinder, rentalDueDate: null }, wrong.date);
+  const asked = {
+    ...cylinder,
+    ...(cylinder.supplierId === wrong.supplierId && { supplierId: right.supplierId }),
+    ...(cylinder.rentalDueDate === usual.rentalDueDate && { rentalDueDate: null }),
+  };
+  await change.editCylinder(ledger, await settleTerms(change, asked, right.date));
 }

@@ -1,12 +1,13 @@
+import { readEntryRecords } from '../database/entries';
+import { liveEntries } from '../domain/ledger/entries';
 import type { CylinderState } from '../domain/ledger/types';
 import type { Entry } from '../domain/records';
 import type { Weight } from '../domain/weight';
-import { readEntryRecords } from '../database/entries';
 import type { Change } from './change';
 import type { Ledger } from './ledger';
 import { refuse } from './refusal';
 import { managerService } from './service';
-import { termsOf } from './stays';
+import { arrivalOf, revertTerms } from './stays';
 
 /** What mending the past does to a cylinder today, for the confirmation. */
 export interface Consequence {
@@ -44,20 +45,22 @@ export async function findMendable(
 ): Promise<{ entry: Entry; ledger: Ledger }> {
   const entry = await change.find('transactions', id);
   if (entry.voided) refuse('alreadyVoided');
-  return { entry, ledger: await change.liveLedger(entry.cylinderId) };
+  const ledger = await change.ledger(entry.cylinderId);
+  // A deleted cylinder's past can be mended, but only Restore undoes the deletion.
+  if (entry.subkind === 'delete' && ledger.cylinder.deleted)
+    refuse('recordDeleted', { name: ledger.cylinder.tag });
+  return { entry, ledger };
 }
 
 export const voidEntry = managerService(
   async (change, { id, reason }: { id: string; reason: string }) => {
     const { entry, ledger } = await findMendable(change, id);
-    if (entry.kind === 'acquire' && ledger.fold().steps[0]?.entry.id === id) {
+    if (liveEntries(ledger.entries)[0]?.id === id && entry.kind === 'acquire')
       refuse('firstEntry', { tag: ledger.cylinder.tag });
-    }
+    const beganStay = arrivalOf(ledger)?.id === id;
     return consequenceOf(ledger, async () => {
       await change.voidEntry(ledger, entry, reason);
-      // The stay that the entry ended goes on, on the terms that it had.
-      if (entry.ownership)
-        await change.editCylinder(ledger, termsOf({ ...entry, ownership: entry.ownership }));
+      if (beganStay) await revertTerms(change, ledger);
     });
   },
 );
@@ -72,7 +75,7 @@ export const voidOrder = managerService(
     );
     const consequences: Consequence[] = [];
     for (const cylinderId of new Set(lines.map(line => line.cylinderId))) {
-      const ledger = await change.liveLedger(cylinderId);
+      const ledger = await change.ledger(cylinderId);
       consequences.push(
         await consequenceOf(ledger, async () => {
           for (const line of lines)

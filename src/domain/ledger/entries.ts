@@ -77,8 +77,12 @@ const compareText = (a: string, b: string) => (a < b ? -1 : a > b ? 1 : 0);
 export const compareMoments = (a: Moment, b: Moment) =>
   compareText(a.date, b.date) || compareText(a.time, b.time);
 
-export const compareEntries = (a: FoldedEntry, b: FoldedEntry) =>
+const compareEntries = (a: FoldedEntry, b: FoldedEntry) =>
   Number(b.subkind === 'opening') - Number(a.subkind === 'opening') ||
   compareMoments(a, b) ||
   compareText(a.createdAt, b.createdAt) ||
   compareText(a.id, b.id);
+
+/** The entries that are not voided, in the ledger's order. */
+export const liveEntries = <E extends FoldedEntry>(entries: readonly E[]) =>
+  entries.filter(entry => !entry.voided).sort(compareEntries);

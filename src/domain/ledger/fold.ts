@@ -1,7 +1,7 @@
 import { EMPTY_AT, fillLimit, isNearlyFull, isOnHand, mostPlausibleNet } from '../fill';
 import type { CylinderStatus } from '../records';
 import type { Weight } from '../weight';
-import { actionOf, compareEntries, isLine, type Action, type FoldedEntry } from './entries';
+import { actionOf, isLine, liveEntries, type Action, type FoldedEntry } from './entries';
 import { moveOf } from './moves';
 import {
   HEADING_SIGNS,
@@ -24,10 +24,10 @@ export function fold<E extends FoldedEntry>(
   entries: readonly E[],
   gravities: Gravities,
 ): Fold<E> {
-  const live = entries.filter(entry => !entry.voided).sort(compareEntries);
-  const [first, second] = live;
+  const live = liveEntries(entries);
+  const [first] = live;
   if (!first) return { steps: [], state: null };
-  const earliest = second && second.date < first.date ? second.date : first.date;
+  const earliest = live.reduce((day, { date }) => (date < day ? date : day), first.date);
 
   // Until it is first received, a cylinder is with its supplier.
   let state: CylinderState = {
@@ -41,7 +41,8 @@ export function fold<E extends FoldedEntry>(
     locationSiteId: null,
   };
   const steps = live.map(entry => {
-    const step = stepOf(cylinder, state, entry, entry === first ? earliest : entry.date, gravities);
+    const date = entry.subkind === 'opening' ? earliest : entry.date;
+    const step = stepOf(cylinder, state, entry, date, gravities);
     state = step.after;
     return step;
   });

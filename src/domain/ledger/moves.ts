@@ -58,12 +58,19 @@ export function moveOf(cylinder: FoldedCylinder, before: CylinderState, entry: F
     case 'weigh':
       return { ...unmoved, netLb: readNetLb, breach: away ?? breachBy(-readNetLb, 'belowTare') };
     case 'reclaim':
-      return { netLb: 0, heading: 'sent', movedLb: entry.lb, breach: away ?? mismatched(before, entry) };
+      return {
+        netLb: 0,
+        heading: 'sent',
+        movedLb: entry.lb,
+        breach: away ?? mismatched(before, entry),
+      };
     case 'empty':
       return emptying(cylinder, before, entry, away);
     case 'delete':
       // A second phone's deletion can arrive after the cylinder has been restored.
-      return cylinder.deleted ? emptying(cylinder, before, entry, null) : { ...unmoved, breach: null };
+      return cylinder.deleted
+        ? emptying(cylinder, before, entry, null)
+        : { ...unmoved, breach: null };
     case 'return':
     case 'retire':
       return emptying(cylinder, before, entry, before.status === 'at_reclaim' ? null : away);
@@ -75,8 +82,7 @@ function lineMove(cylinder: FoldedCylinder, before: CylinderState, entry: Folded
   const startLb = reading === null ? before.netLb : reading - cylinder.tareLb;
   const isRecoveryCylinder = cylinder.type === 'recovery';
   const unsound =
-    mismatched(before, entry) ??
-    (reading === null ? null : implausible(cylinder, startLb));
+    mismatched(before, entry) ?? (reading === null ? null : implausible(cylinder, startLb));
 
   if (entry.kind === 'recover') {
     const netLb = startLb + entry.lb;

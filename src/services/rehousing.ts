@@ -1,0 +1,57 @@
+import { readEntryRecords } from '../database/entries';
+import type { Day } from '../domain/calendar';
+import type { Entry } from '../domain/records';
+import { MIXED_ID } from '../domain/refrigerants';
+import type { Change } from './change';
+import { equipmentAt, type Workplace } from './orders';
+import { refuse } from './refusal';
+
+/**
+ * Finds the order for a corrected line. An order follows its only line, and takes the date that all
+ * of its lines have. A line that goes to another site and leaves others behind gets its own order.
+ */
+export async function rehouse(
+  change: Change,
+  entry: Entry,
+  date: Day,
+  workplace?: Workplace,
+): Promise<Partial<Entry>> {
+  const order = await change.find('serviceOrders', entry.serviceOrderId ?? refuse('notFound'));
+  const { siteId, equipmentId } = workplace ?? order;
+  const isElsewhere = siteId !== order.siteId || equipmentId !== order.equipmentId;
+  const moved = isElsewhere ? { siteId, equipmentId } : {};
+  if (isElsewhere) await requireSameGas(change, entry, { siteId, equipmentId });
+
+  const lines = await readEntryRecords(change.db, { serviceOrderId: order.id });
+  const others = lines.filter(line => !line.voided && line.id !== entry.id);
+  if (isElsewhere && others.length > 0) {
+    const own = change.create('serviceOrders', {
+      siteId,
+      equipmentId,
+      date,
+      technician: entry.technician,
+      notes: '',
+      status: 'closed',
+      voidReason: null,
+      createdAt: change.instant,
+    });
+    return { ...moved, serviceOrderId: own.id };
+  }
+  const isRedated = date !== entry.date && others.every(line => line.date === date);
+  await change.edit('serviceOrders', order.id, { ...moved, ...(isRedated && { date }) });
+  return moved;
+}
+
+async function requireSameGas(change: Change, entry: Entry, workplace: Workplace): Promise<void> {
+  const equipment = await equipmentAt(change, workplace);
+  if (!equipment || [equipment.refrigerantId, MIXED_ID].includes(entry.refrigerantId)) return;
+  const [gas, heldGas] = [
+    await change.gas(entry.refrigerantId),
+    await change.gas(equipment.refrigerantId),
+  ];
+  refuse(
+    'equipmentTakesOtherGas',
+    { name: equipment.name, gas: gas.code, heldGas: heldGas.code },
+    'equipmentId',
+  );
+}
