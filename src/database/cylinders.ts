@@ -51,6 +51,7 @@ export interface CylinderFilter {
   status?: CylinderStatus | 'onHand' | 'away' | 'deleted';
   refrigerantId?: string;
   ownership?: Ownership;
+  /** One with no label stands for every place of its type. */
   location?: Location;
   isRecovery?: boolean;
   sort?: CylinderSort;
@@ -69,7 +70,10 @@ function hasStatus(status: CylinderFilter['status']) {
 
 const isAt = ({ locationType, locationLabel, locationSiteId }: Location) =>
   locationSiteId === null
-    ? sql`s.locationType = ${locationType} AND s.locationLabel IS ${locationLabel}`
+    ? allOf(
+        sql`s.locationType = ${locationType}`,
+        locationLabel && sql`s.locationLabel = ${locationLabel}`,
+      )
     : sql`s.locationSiteId = ${locationSiteId}`;
 
 const passes = ({

@@ -1,3 +1,4 @@
+import { readFilterChoices } from '../database/cylinderChoices';
 import {
   findByTag,
   listCylinders,
@@ -5,6 +6,7 @@ import {
   readCylinder,
   totalCylinders,
 } from '../database/cylinders';
+import { listCylinderUsage } from '../database/cylinderUsage';
 import { editCylinder, tagCylinder } from '../services/cylinders';
 import { generateTags } from '../services/tags';
 import { api, paging, reading, running, saving } from './api';
@@ -12,7 +14,9 @@ import { api, paging, reading, running, saving } from './api';
 export const {
   useCylindersInfiniteQuery,
   useCylinderTotalsQuery,
+  useCylinderFilterChoicesQuery,
   useCylinderQuery,
+  useCylinderUsageInfiniteQuery,
   useLazyCylindersByTagQuery,
   useTruckNamesQuery,
   useGenerateTagsMutation,
@@ -22,7 +26,9 @@ export const {
   endpoints: build => ({
     cylinders: build.infiniteQuery(paging(listCylinders)),
     cylinderTotals: build.query(reading(totalCylinders)),
+    cylinderFilterChoices: build.query(reading(readFilterChoices)),
     cylinder: build.query(reading(readCylinder)),
+    cylinderUsage: build.infiniteQuery(paging(listCylinderUsage)),
     cylindersByTag: build.query(reading(findByTag)),
     truckNames: build.query(reading(listTruckNames)),
     generateTags: build.mutation(running(generateTags)),
