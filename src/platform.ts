@@ -69,7 +69,8 @@ export interface DatePickerProps {
 export interface SharedFile {
   name: string;
   mimeType: string;
-  text: string;
+  /** Gives the text a part at a time, since a whole ledger is too large to hold in memory. */
+  write(append: (text: string) => Promise<void> | void): Promise<void>;
 }
 
 export interface Network {
