@@ -3,6 +3,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { cylinderScreens } from './screens/cylinders/routes';
 import { entryScreens } from './screens/entries/routes';
 import { homeScreens } from './screens/home/routes';
+import { intakeScreens } from './screens/intake/routes';
 import { orderFormScreens } from './screens/orderForm/routes';
 import { orderScreens } from './screens/orders/routes';
 import { refrigerantScreens } from './screens/refrigerants/routes';
@@ -22,6 +23,7 @@ const stack = createNativeStackNavigator({
     home: { screens: homeScreens },
     scan: { screens: scanScreens },
     cylinders: { screens: cylinderScreens },
+    intake: { screens: intakeScreens },
     entries: { screens: entryScreens },
     refrigerants: { screens: refrigerantScreens },
     sites: { screens: siteScreens },

@@ -3,6 +3,7 @@ import { tidyLine } from './text';
 // Leaves out 0, 1, I, L, O and U, which are misread when written on a jug with a marker.
 const MARKER_ALPHABET = '23456789ABCDEFGHJKMNPQRSTVWXYZ';
 const GENERATED_LENGTH = 5;
+const GENERATED = new RegExp(`^TB-[${MARKER_ALPHABET}]{${GENERATED_LENGTH}}$`);
 
 function hasValidCheckDigit(upc: string): boolean {
   const sum = [...upc].reduce(
@@ -25,3 +26,5 @@ export function randomTag(): string {
   );
   return `TB-${characters.join('')}`;
 }
+
+export const isGeneratedTag = (tag: string) => GENERATED.test(tag);

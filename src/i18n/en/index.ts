@@ -4,6 +4,7 @@ export { entries } from './entries';
 export { gates } from './gates';
 export { home } from './home';
 export { input } from './input';
+export { intake } from './intake';
 export { journal } from './journal';
 export { orderForm } from './orderForm';
 export { orders } from './orders';

@@ -1,0 +1,76 @@
+/** How cylinders come into the journal: the cylinder form, Receive stock and Receive again. */
+export const intake = {
+  new: { title: 'New cylinder', save: 'Save cylinder' },
+  edit: {
+    title: 'Edit cylinder',
+    away: '{{tag}} isn’t on hand, so it has no gas, gross weight or location to edit.',
+    correctsReceipt: 'Changing this corrects the weight that it came in with.',
+    weighs: 'Changing this records a weighing. Any gap from the book is unaccounted.',
+    weighsLess: 'This records a weighing, {{gapLb, lb}} under the book. The gap is unaccounted.',
+    weighsMore: 'This records a weighing, {{gapLb, lb}} over the book. The gap is unaccounted.',
+    overdrawn:
+      'The book is overdrawn. Type what the scale reads to put it right, or leave this blank.',
+  },
+  groups: { weight: 'Weight', source: 'Source', delivery: 'Delivery' },
+  tag: {
+    label: 'Tag',
+    placeholder: 'Type or scan',
+    scan: 'Scan the tag',
+    generate: 'Generate',
+    writeIt: 'This tag was generated. Write it on the cylinder.',
+    useGenerated: 'Use a generated tag',
+    open: 'Open it',
+    receiveAgain: 'Receive it again',
+  },
+  fields: {
+    type: 'Type',
+    safeFill:
+      'Capacity is the safe fill, not the size on the box. A “30 lb” tank safely holds about 22 lb of R-410A.',
+    waterCapacityLb: 'Water capacity (WC)',
+    wcHint: 'Stamped on the collar. It fills the capacity in.',
+    capacityLb: 'Capacity',
+    capacityHint: { supply: 'Gas when full', recovery: 'Its safe fill' },
+    tareLb: 'Tare',
+    tareHint: 'Empty, marked TW',
+    grossLb: 'Gross',
+    ownership: 'Ownership',
+    cost: 'Cost',
+    deposit: 'Deposit',
+    rentalDue: 'Rental due',
+    dueFollows: 'Left blank, it follows the supplier’s rental period.',
+    dueAfter_one: 'Left blank, it is due {{due, day}}, after the supplier’s {{count}} day.',
+    dueAfter_other:
+      'Left blank, it is due {{due, day}}, after the supplier’s {{count, digits}} days.',
+    dotExpiry: 'DOT test expiry',
+    dotExpiryPlaceholder: 'Such as 3/2031',
+    noDotNeeded: 'A disposable needs none.',
+  },
+  gross: {
+    now: 'Cylinder and gas together, on the scale',
+    offer: { full: 'It’s full: {{gross}} lb', empty: 'It’s empty: {{gross}} lb' },
+    takenAs: {
+      full: 'Taken as full. Change it if the scale differs.',
+      empty: 'Taken as empty. Change it if the scale differs.',
+    },
+  },
+  net: {
+    label: 'Net weight',
+    unit: 'lb net',
+    unknown: 'Gross less tare',
+    belowTare: 'Gross is less than tare',
+    of: '{{net}} of {{limitLb, lb}}',
+    room: 'Room for {{roomLb, lb}}',
+    overCapacity: 'More than its capacity of {{limitLb, lb}}',
+    overSafeFill: 'Over its safe fill of {{limitLb, lb}}',
+  },
+  delivery: {
+    reference: 'Invoice reference',
+    place: 'Goes to',
+    save: 'Receive',
+  },
+  again: {
+    title: 'Receive {{tag}} again',
+    rentalGoesOn: 'Its rental goes on, with the same due date and deposit.',
+    done: '{{tag}} received',
+  },
+} as const;
