@@ -49,6 +49,14 @@ const cents = z.int().min(0).max(MAX_CENTS);
 const day = z.iso.date();
 const instant = z.iso.datetime({ precision: 3 });
 
+const voiding = {
+  voidedBy: name.nullable(),
+  voidedAt: instant.nullable(),
+  voidReason: text(TEXT_LIMITS.address).nullable(),
+};
+
+export const NOT_VOIDED = { voidedBy: null, voidedAt: null, voidReason: null };
+
 const refrigerant = z.object({
   id,
   code: name,
@@ -113,7 +121,7 @@ const serviceOrder = z.object({
   technician: name,
   notes: text(TEXT_LIMITS.notes),
   status: z.enum(ORDER_STATUSES),
-  voidReason: text(TEXT_LIMITS.address).nullable(),
+  ...voiding,
   createdAt: instant,
 });
 
@@ -162,9 +170,7 @@ const transaction = z.object({
   /** The voided entry that this one replaces. */
   correctsId: id.nullable(),
   voided: z.boolean(),
-  voidedBy: name.nullable(),
-  voidedAt: instant.nullable(),
-  voidReason: text(TEXT_LIMITS.address).nullable(),
+  ...voiding,
 });
 
 /** A company-wide setting. Its id is its key. */

@@ -131,14 +131,14 @@ export class Change {
     return entry;
   }
 
-  async voidEntry(ledger: Ledger, entry: Entry, voidReason: string): Promise<void> {
+  /** Who voids a record, when and why. */
+  voiding(voidReason: string) {
+    return { voidedBy: this.technician, voidedAt: this.instant, voidReason };
+  }
+
+  async voidEntry(ledger: Ledger, entry: Entry, reason: string): Promise<void> {
     if (entry.voided) refuse('alreadyVoided');
-    await this.edit('transactions', entry.id, {
-      voided: true,
-      voidedBy: this.technician,
-      voidedAt: this.instant,
-      voidReason,
-    });
+    await this.edit('transactions', entry.id, { voided: true, ...this.voiding(reason) });
     ledger.strike(entry.id);
   }
 

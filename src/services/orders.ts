@@ -1,5 +1,5 @@
 import type { When } from '../domain/ledger/timing';
-import type { Entry, ServiceOrder } from '../domain/records';
+import { NOT_VOIDED, type Entry, type ServiceOrder } from '../domain/records';
 import type { Change } from './change';
 import { addLine, needsExpiryConfirmation, placeLine, type LineInput } from './lines';
 import { refuse, underField } from './refusal';
@@ -64,7 +64,7 @@ export const saveOrder = service(async (change, input: OrderInput) => {
     technician: input.technician || change.technician,
     notes: input.notes ?? '',
     status: input.keepOpen ? 'open' : 'closed',
-    voidReason: null,
+    ...NOT_VOIDED,
     createdAt: change.instant,
   });
   // Lines placed before a weighing can fall on an earlier day, and the order goes with them.

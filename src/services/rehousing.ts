@@ -1,6 +1,6 @@
 import { readEntryRecords } from '../database/entries';
 import type { Day } from '../domain/calendar';
-import type { Entry } from '../domain/records';
+import { NOT_VOIDED, type Entry } from '../domain/records';
 import { MIXED_ID } from '../domain/refrigerants';
 import type { Change } from './change';
 import { equipmentAt, type Workplace } from './orders';
@@ -32,7 +32,7 @@ export async function rehouse(
       technician: entry.technician,
       notes: '',
       status: 'closed',
-      voidReason: null,
+      ...NOT_VOIDED,
       createdAt: change.instant,
     });
     return { ...moved, serviceOrderId: own.id };

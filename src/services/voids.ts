@@ -68,7 +68,7 @@ export const voidEntry = managerService(
 export const voidOrder = managerService(
   async (change, { id, reason }: { id: string; reason: string }) => {
     if ((await change.find('serviceOrders', id)).status === 'void') refuse('alreadyVoided');
-    await change.edit('serviceOrders', id, { status: 'void', voidReason: reason });
+    await change.edit('serviceOrders', id, { status: 'void', ...change.voiding(reason) });
 
     const lines = (await readEntryRecords(change.db, { serviceOrderId: id })).filter(
       line => !line.voided,

@@ -30,7 +30,8 @@ const records = [
 
   `CREATE TABLE serviceOrders (
     id TEXT PRIMARY KEY, siteId TEXT, equipmentId TEXT, date TEXT, technician TEXT, notes TEXT,
-    status TEXT, voidReason TEXT, createdAt TEXT, searchKey TEXT, ${SYNCED})`,
+    status TEXT, voidedBy TEXT, voidedAt TEXT, voidReason TEXT, createdAt TEXT,
+    searchKey TEXT, ${SYNCED})`,
   'CREATE INDEX ordersByDate ON serviceOrders (date, createdAt)',
   'CREATE INDEX ordersBySite ON serviceOrders (siteId, date, createdAt)',
   "CREATE INDEX openOrders ON serviceOrders (date, createdAt) WHERE status = 'open'",

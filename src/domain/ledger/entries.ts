@@ -1,5 +1,5 @@
 import type { Day, TimeOfDay } from '../calendar';
-import type { Entry } from '../records';
+import { NOT_VOIDED, type Entry } from '../records';
 
 /** When the work was done, as opposed to `createdAt`, when it was written down. */
 export interface Moment {
@@ -35,9 +35,7 @@ export const UNUSED_ENTRY_FIELDS = {
   retireReason: null,
   correctsId: null,
   voided: false,
-  voidedBy: null,
-  voidedAt: null,
-  voidReason: null,
+  ...NOT_VOIDED,
 } satisfies Partial<Entry>;
 
 /** The fields that the fold reads. Refolding after a sync loads no others. */
