@@ -1,3 +1,4 @@
+import { StyleSheet, View } from 'react-native';
 import { formatWeight, formatWeightChange, type Weight } from '../domain/weight';
 import { t } from '../i18n';
 import { Text, type TextProps } from './Text';
@@ -17,12 +18,31 @@ export function Pounds({
   variant = 'figure',
   ...look
 }: PoundsProps) {
-  return (
-    <Text variant={variant} {...look}>
-      {signed ? formatWeightChange(lb) : formatWeight(lb)}
-      <Text variant={variant === 'hero' ? 'label' : 'badge'} color="muted">
-        {`\u00a0${unit}`}
-      </Text>
+  const figure = signed ? formatWeightChange(lb) : formatWeight(lb);
+  const unitText = (
+    <Text variant={variant === 'hero' ? 'label' : 'badge'} color="muted">
+      {`\u00a0${unit}`}
     </Text>
   );
+  if (variant !== 'hero') {
+    return (
+      <Text variant={variant} {...look}>
+        {figure}
+        {unitText}
+      </Text>
+    );
+  }
+  // On a narrow phone the unit drops beneath the figure, which itself never breaks.
+  return (
+    <View accessible style={styles.hero}>
+      <Text variant="hero" maxFontSizeMultiplier={1.1} {...look}>
+        {figure}
+      </Text>
+      {unitText}
+    </View>
+  );
 }
+
+const styles = StyleSheet.create({
+  hero: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline' },
+});

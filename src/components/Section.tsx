@@ -31,7 +31,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: 12,
     minHeight: TOUCH_TARGET,
-    marginVertical: -4,
+    marginTop: -4,
   },
   title: { flex: 1 },
 });

@@ -1,6 +1,7 @@
 import { Screen } from '../../components/Screen';
 import { ScrollBody } from '../../components/ScrollBody';
 import { t } from '../../i18n';
+import { SyncSection } from '../sync/SyncSection';
 import { CompanySection } from './CompanySection';
 import { PhoneSection } from './PhoneSection';
 import { PricesSection } from './PricesSection';
@@ -10,6 +11,7 @@ export function SettingsScreen() {
     <Screen title={t('settings.title')}>
       <ScrollBody>
         <PhoneSection />
+        <SyncSection />
         <CompanySection />
         <PricesSection />
       </ScrollBody>
