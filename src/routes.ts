@@ -28,7 +28,7 @@ export type RouteParams = {
 
   Orders: { siteId?: string; status?: OrderStatus } | undefined;
   Order: { orderId: string };
-  /** With `orderId`, it adds lines to that open order. */
+  /** With `orderId`, it adds lines to that open order. With `resume`, it opens the unfinished one. */
   OrderForm:
     | {
         orderId?: string;
@@ -36,6 +36,7 @@ export type RouteParams = {
         equipmentId?: string;
         cylinderId?: string;
         kind?: LineKind;
+        resume?: boolean;
       }
     | undefined;
 

@@ -114,7 +114,7 @@ export class Change {
   }
 
   /** `field` is the form field to blame if the entry turns out to be at fault. */
-  addEntry(ledger: Ledger, fields: NewEntry, field?: string): Entry {
+  addEntry(ledger: Ledger, fields: NewEntry, field?: string, id: string = uuid()): Entry {
     const latest = ledger.entries.reduce(
       (most, { createdAt }) => Math.max(most, Date.parse(createdAt)),
       0,
@@ -123,7 +123,7 @@ export class Change {
       ...UNUSED_ENTRY_FIELDS,
       technician: this.technician,
       ...fields,
-      id: uuid(),
+      id,
       cylinderId: ledger.cylinder.id,
       createdAt: new Date(Math.max(this.now, latest + 1)).toISOString(),
     });

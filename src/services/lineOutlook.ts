@@ -12,7 +12,7 @@ import {
   type LineInput,
   type Measure,
 } from './lines';
-import { Refused, underField, type Refusal } from './refusal';
+import { Refused, underField, type Refusal, type RefusalCode } from './refusal';
 
 /** A line as far as it has been filled in. */
 export interface DraftLine extends Omit<LineInput, 'cylinderId' | 'measure'> {
@@ -28,7 +28,11 @@ export interface DraftOrder extends When {
 /** What saving a line would do, worked out by the code that saves it. */
 export interface LineOutlook {
   /** The cylinder just before the line, the order's earlier lines included. */
-  book: (CylinderState & { grossLb: Weight }) | null;
+  book: (CylinderState & { grossLb: Weight; refrigerantCode: string }) | null;
+  /** What the scale reads when the cylinder holds all that it may of the line's gas. */
+  stopAtLb: Weight | null;
+  /** The code of the gas that the cylinder is switched to for this line. */
+  switchedTo: string | null;
   isDotExpired: boolean;
   /** The line is dated before the cylinder was tagged, so it changes today's balance too. */
   isBeforeTagging: boolean;
@@ -41,7 +45,31 @@ export interface LineOutlook {
     gap: (Moment & { entryId: string }) | null;
   } | null;
   refusal: Refusal | null;
+  /** The refusal is about the cylinder itself, so no weights would mend it. */
+  isUnfit: boolean;
 }
+
+const UNKNOWN: LineOutlook = {
+  book: null,
+  stopAtLb: null,
+  switchedTo: null,
+  isDotExpired: false,
+  isBeforeTagging: false,
+  result: null,
+  refusal: null,
+  isUnfit: false,
+};
+
+const UNFIT: readonly RefusalCode[] = [
+  'notFound',
+  'recordDeleted',
+  'usedWhileAway',
+  'notRecoveryCylinder',
+  'mixedPutBack',
+  'wrongGas',
+  'upsets_wrongGas',
+  'gasChangedWhileHolding',
+];
 
 export const foreseeLines = (journal: Journal, draft: DraftOrder): Promise<LineOutlook[]> =>
   journal.database.read(async db => {
@@ -61,49 +89,58 @@ export const foreseeLines = (journal: Journal, draft: DraftOrder): Promise<LineO
       outlooks.push(await foreseeLine(change, context, line, `lines.${index}`));
     }
     const objections = change.objections();
-    return outlooks.map((outlook, index) => ({
-      ...outlook,
-      refusal:
-        outlook.refusal ?? objections.find(({ field }) => field === `lines.${index}`) ?? null,
-    }));
+    return outlooks.map((outlook, index) => {
+      const objection = objections.find(({ field }) => field === `lines.${index}`) ?? null;
+      const unfit = [objection, outlook.refusal].find(found => found && UNFIT.includes(found.code));
+      const refusal = unfit ?? (outlook.result ? objection : outlook.refusal);
+      return { ...outlook, refusal, isUnfit: !!unfit };
+    });
   });
 
-async function foreseeLine(change: Change, context: LineContext, line: DraftLine, field: string) {
-  const { cylinderId, measure, kind } = line;
-  const outlook: LineOutlook = {
-    book: null,
-    isDotExpired: false,
-    isBeforeTagging: false,
-    result: null,
-    refusal: null,
-  };
-  if (cylinderId === null) return outlook;
+/** A line whose weights are refused is tried again without them, for all else that it can tell. */
+async function foreseeLine(
+  change: Change,
+  context: LineContext,
+  line: DraftLine,
+  field: string,
+): Promise<LineOutlook> {
   try {
-    await underField(field, async () => {
-      const placed = await placeLine(change, context, { ...line, cylinderId });
-      const { ledger, moment, book } = placed;
-      const withoutLine = ledger.fold();
-      const first = withoutLine.steps[0]?.entry;
-      outlook.book = { ...book, grossLb: ledger.cylinder.tareLb + book.netLb };
-      outlook.isDotExpired = needsExpiryConfirmation(placed, kind);
-      outlook.isBeforeTagging = first?.subkind === 'opening' && compareMoments(moment, first) < 0;
-      if (measure === null) return;
-
-      const entry = await addLine(change, context, placed, { ...line, cylinderId, measure }, field);
-      const { after, unaccountedLb } = ledger.stepOf(entry);
-      const weighing = matchingGap(
-        withoutLine,
-        moment,
-        kind === 'charge' ? -entry.lb : entry.lb,
-      )?.entry;
-      const gap = weighing
-        ? { entryId: weighing.id, date: weighing.date, time: weighing.time }
-        : null;
-      outlook.result = { lb: entry.lb, after, unaccountedLb, gap };
-    });
+    return await underField(field, () => tryLine(change, context, line, field));
   } catch (error) {
     if (!(error instanceof Refused)) throw error;
-    outlook.refusal = error.refusal;
+    const rest = line.measure
+      ? await foreseeLine(change, context, { ...line, measure: null }, field)
+      : UNKNOWN;
+    return { ...rest, refusal: error.refusal };
   }
-  return outlook;
+}
+
+async function tryLine(change: Change, context: LineContext, line: DraftLine, field: string) {
+  const { cylinderId, measure, kind } = line;
+  if (cylinderId === null) return UNKNOWN;
+  const placed = await placeLine(change, context, { ...line, cylinderId });
+  const { ledger, moment, book } = placed;
+  const { tareLb } = ledger.cylinder;
+  const withoutLine = ledger.fold();
+  const first = withoutLine.steps[0]?.entry;
+
+  const entry = await addLine(change, context, placed, line, field);
+  const { after, unaccountedLb } = ledger.stepOf(entry);
+  const weighing = matchingGap(
+    withoutLine,
+    moment,
+    kind === 'charge' ? -entry.lb : entry.lb,
+  )?.entry;
+  const gap = weighing ? { entryId: weighing.id, date: weighing.date, time: weighing.time } : null;
+  const heldGas = await change.gas(book.refrigerantId);
+  const gas = await change.gas(after.refrigerantId);
+  return {
+    ...UNKNOWN,
+    book: { ...book, grossLb: tareLb + book.netLb, refrigerantCode: heldGas.code },
+    stopAtLb: tareLb + after.limitLb,
+    switchedTo: gas.id === heldGas.id ? null : gas.code,
+    isDotExpired: needsExpiryConfirmation(placed, kind),
+    isBeforeTagging: first?.subkind === 'opening' && compareMoments(moment, first) < 0,
+    result: measure && { lb: entry.lb, after, unaccountedLb, gap },
+  };
 }

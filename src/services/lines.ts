@@ -11,9 +11,12 @@ import { refuse } from './refusal';
 
 export type LineKind = 'charge' | 'recover';
 
-export type Measure = { lb: Weight } | { beforeGrossLb: Weight; afterGrossLb: Weight };
+/** A "before" that is left out is the book's, at the moment of saving. */
+export type Measure = { lb: Weight } | { beforeGrossLb?: Weight; afterGrossLb: Weight };
 
 export interface LineInput {
+  /** Chosen ahead by a draft, so that it can tell whether it has been saved. */
+  entryId?: string;
   kind: LineKind;
   cylinderId: string;
   measure: Measure;
@@ -51,13 +54,15 @@ export async function placeLine(
   return { ledger, moment, book: ledger.stateAt(moment) };
 }
 
+const byAmount = (lb: Weight) => ({ lb, beforeGrossLb: null, afterGrossLb: null, weighed: false });
+
 /** A "before" that differs from the book came from a scale, and the fold takes the scale's word. */
 export function weightsOf(kind: LineKind, measure: Measure, bookGrossLb: Weight) {
   if ('lb' in measure) {
     if (measure.lb === 0) refuse('nothingMoved', {}, 'lb');
-    return { lb: measure.lb, beforeGrossLb: null, afterGrossLb: null, weighed: false };
+    return byAmount(measure.lb);
   }
-  const { beforeGrossLb, afterGrossLb } = measure;
+  const { beforeGrossLb = bookGrossLb, afterGrossLb } = measure;
   const lb = kind === 'charge' ? beforeGrossLb - afterGrossLb : afterGrossLb - beforeGrossLb;
   if (lb === 0) refuse('sameWeights', {}, 'afterGrossLb');
   if (lb < 0) refuse(`swapped_${kind}`, { beforeGrossLb, afterGrossLb }, 'afterGrossLb');
@@ -72,15 +77,18 @@ export const needsExpiryConfirmation = (
   cylinder.type === 'recovery' &&
   isDotExpired(cylinder.dotExpiry, moment.date);
 
+/** With no measure it moves nothing, which lets a preview judge the cylinder before any gas flows. */
 export async function addLine(
   change: Change,
   { equipment, serviceOrderId, siteId, technician }: LineContext,
   { ledger, moment, book }: PlacedLine,
-  line: LineInput,
+  line: Omit<LineInput, 'cylinderId' | 'measure'> & { measure: Measure | null },
   field: string,
 ): Promise<Entry> {
   const isRecovery = line.kind === 'recover';
-  const weights = weightsOf(line.kind, line.measure, ledger.cylinder.tareLb + book.netLb);
+  const weights = line.measure
+    ? weightsOf(line.kind, line.measure, ledger.cylinder.tareLb + book.netLb)
+    : byAmount(0);
   const gas = await change.gas(
     isRecovery && line.asMixed ? MIXED_ID : (equipment?.refrigerantId ?? book.refrigerantId),
   );
@@ -105,5 +113,6 @@ export async function addLine(
       disposal: isRecovery && line.disposal === true,
     },
     field,
+    line.entryId,
   );
 }

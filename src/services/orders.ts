@@ -18,6 +18,8 @@ interface Visit extends When {
 export type Workplace = Pick<ServiceOrder, 'siteId' | 'equipmentId'>;
 
 export interface OrderInput extends Visit, Workplace {
+  /** Chosen ahead by a draft, as a line's `entryId` is. */
+  id?: string;
   notes?: string;
 }
 
@@ -58,6 +60,7 @@ async function addVisit(change: Change, order: ServiceOrder, visit: Visit): Prom
 export const saveOrder = service(async (change, input: OrderInput) => {
   if (input.lines.length === 0 && !input.keepOpen) refuse('orderIsEmpty');
   const order = change.create('serviceOrders', {
+    id: input.id,
     siteId: input.siteId,
     equipmentId: input.equipmentId,
     date: change.workDate(input.date),
