@@ -2,6 +2,7 @@ import sql from 'sql-template-tag';
 import type { Equipment } from '../domain/records';
 import type { Db } from './connection';
 import { recordColumns } from './rows';
+import { withUsage } from './usage';
 
 export interface EquipmentView extends Equipment {
   refrigerantCode: string;
@@ -16,6 +17,9 @@ export const listEquipment = (db: Db, siteId: string) =>
   db.all<EquipmentView>(
     sql`${EQUIPMENT_VIEWS} WHERE q.siteId = ${siteId} ORDER BY q.deleted, q.searchKey`,
   );
+
+export const listEquipmentUsage = async (db: Db, siteId: string) =>
+  withUsage(db, await listEquipment(db, siteId), 'equipmentId', sql`siteId = ${siteId}`);
 
 export const readEquipment = (db: Db, id: string) =>
   db.get<EquipmentView>(sql`${EQUIPMENT_VIEWS} WHERE q.id = ${id}`);

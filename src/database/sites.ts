@@ -1,8 +1,10 @@
 import sql from 'sql-template-tag';
+import type { Day } from '../domain/calendar';
 import type { Site } from '../domain/records';
 import type { Db } from './connection';
-import { allOf, matches, readPage } from './fragments';
+import { allOf, matches, readPage, type Page } from './fragments';
 import { readRecord, recordColumns } from './rows';
+import { withUsage, type Usage } from './usage';
 
 const RECENT_ORDERS = 200;
 const RECENT_SITES = 3;
@@ -15,12 +17,40 @@ export interface SiteFilter {
 const passes = ({ search, deleted = false }: SiteFilter) =>
   allOf(sql`sites.deleted = ${deleted}`, matches(sql`sites.searchKey`, search));
 
-export const listSites = (db: Db, filter: SiteFilter, offset = 0) =>
-  readPage<Site>(
+interface VisitedSite extends Site {
+  lastVisit: Day | null;
+  hasOpenOrder: boolean;
+}
+
+export type SiteSummary = VisitedSite & Usage;
+
+// An order that was kept open can have lines from later days.
+const VISITED_SITES = sql`
+  SELECT ${recordColumns('sites')},
+    (SELECT MAX(date) FROM (
+      SELECT date FROM serviceOrders WHERE siteId = sites.id AND status <> 'void'
+      UNION ALL SELECT date FROM ledger WHERE siteId = sites.id
+    )) AS lastVisit,
+    sites.id IN (SELECT siteId FROM serviceOrders WHERE status = 'open') AS hasOpenOrder
+  FROM sites`;
+
+export async function listSites(
+  db: Db,
+  filter: SiteFilter,
+  offset = 0,
+): Promise<Page<SiteSummary>> {
+  const page = await readPage<VisitedSite>(
     db,
-    sql`SELECT ${recordColumns('sites')} FROM sites WHERE ${passes(filter)} ORDER BY sites.searchKey, sites.rowid`,
+    sql`${VISITED_SITES} WHERE ${passes(filter)} ORDER BY sites.searchKey, sites.rowid`,
     offset,
   );
+  return { ...page, items: await withUsage(db, page.items, 'siteId') };
+}
+
+export const countSites = (db: Db, filter: SiteFilter) =>
+  db.one<{ count: number; hasDeleted: boolean }>(sql`
+    SELECT COUNT(*) AS count, EXISTS (SELECT 1 FROM sites WHERE deleted = 1) AS hasDeleted
+    FROM sites WHERE ${passes(filter)}`);
 
 export const readSite = (db: Db, id: string) => readRecord(db, 'sites', id);
 

@@ -1,1 +1,38 @@
-export const orders = {} as const;
+export const orders = {
+  title: 'Service orders',
+  one: 'Service order',
+  search: 'Site, equipment, name or note',
+  status: 'Status',
+  allSites: '{{site}}: show all sites instead',
+  count_one: '{{count}} order',
+  count_other: '{{count, digits}} orders',
+  noLines: 'No lines',
+  none: {
+    title: 'No service orders yet',
+    body: 'Every charge and recovery is logged on an order.',
+  },
+  noneAtSite: 'Charges and recoveries logged here will be listed by order.',
+  open: {
+    title: 'Open service orders',
+    log: 'All orders',
+    none: 'No order is open',
+    noneDetail: 'Past work is in the order log',
+    more: 'View all {{count, digits}} open orders',
+  },
+  lines: 'Lines',
+  noLinesYet: 'No gas has been logged on this order.',
+  addLines: 'Add lines',
+  close: 'Close order',
+  closeQuestion: {
+    title: 'Close this order?',
+    body: 'It will take no more lines. Later work goes on a new order.',
+  },
+  closed: 'Order closed',
+  notes: { label: 'Notes', none: 'No notes.', add: 'Add notes', edit: 'Edit notes' },
+  void: {
+    action: 'Void order',
+    title: 'Void this order?',
+    body: 'Its lines are voided with it. They stay in the journal, struck through, and leave every total and report. This can’t be undone.',
+    done: 'Order voided',
+  },
+} as const;

@@ -1,3 +1,4 @@
 import type { Screens } from '../../routes';
+import { OrdersScreen } from './OrdersScreen';
 
-export const orderScreens = {} satisfies Screens;
+export const orderScreens = { Orders: OrdersScreen } satisfies Screens;

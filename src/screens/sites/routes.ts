@@ -1,3 +1,5 @@
 import type { Screens } from '../../routes';
+import { SiteScreen } from './SiteScreen';
+import { SitesScreen } from './SitesScreen';
 
-export const siteScreens = {} satisfies Screens;
+export const siteScreens = { Sites: SitesScreen, Site: SiteScreen } satisfies Screens;

@@ -1,0 +1,26 @@
+import { countOrders, listOrders, readOrderDetail } from '../database/orders';
+import { continueOrder, editOrderNotes } from '../services/orders';
+import { voidOrder } from '../services/voids';
+import { api, asking, paging, reading, saving } from './api';
+
+export const {
+  useOrdersInfiniteQuery,
+  useOrderCountQuery,
+  useOrderDetailQuery,
+  useCloseOrderMutation,
+  useEditOrderNotesMutation,
+  useVoidOrderPreviewQuery,
+  useVoidOrderMutation,
+} = api.injectEndpoints({
+  endpoints: build => ({
+    orders: build.infiniteQuery(paging(listOrders)),
+    orderCount: build.query(reading(countOrders)),
+    orderDetail: build.query(reading(readOrderDetail)),
+    closeOrder: build.mutation(
+      saving((journal, orderId: string) => continueOrder(journal, { orderId, lines: [] })),
+    ),
+    editOrderNotes: build.mutation(saving(editOrderNotes)),
+    voidOrderPreview: build.query(asking(voidOrder.preview)),
+    voidOrder: build.mutation(saving(voidOrder)),
+  }),
+});
