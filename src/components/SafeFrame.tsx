@@ -1,21 +1,16 @@
 import type { ReactNode } from 'react';
-import { KeyboardAvoidingView, View } from 'react-native';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { COLUMN, GUTTER, themedStyles } from '../theme';
 
-/** Keeps its children clear of the status bar, the notch and the keyboard. It ends with a `Footer`. */
+/** Keeps its children clear of the status bar and the notch. It ends with a `Footer`. */
 export function SafeFrame({ children }: { children: ReactNode }) {
   const styles = useStyles();
-  const { top, bottom, left, right } = useSafeAreaInsets();
+  const { top, left, right } = useSafeAreaInsets();
   return (
-    // Android draws edge to edge, so it needs the padding too. The keyboard covers the home bar's inset.
-    <KeyboardAvoidingView
-      behavior="padding"
-      keyboardVerticalOffset={-bottom}
-      style={[styles.frame, { paddingTop: top, paddingLeft: left, paddingRight: right }]}
-    >
+    <View style={[styles.frame, { paddingTop: top, paddingLeft: left, paddingRight: right }]}>
       {children}
-    </KeyboardAvoidingView>
+    </View>
   );
 }
 

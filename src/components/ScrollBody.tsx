@@ -1,6 +1,7 @@
 import { createContext, useCallback, useRef, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { COLUMN, GUTTER } from '../theme';
+import { useFocusInSight } from './useFocusInSight';
 
 const MARGIN_ABOVE_REVEALED = 24;
 const SAME_BATCH_MS = 50;
@@ -13,6 +14,7 @@ export function ScrollBody({ children }: { children: ReactNode }) {
   const scroller = useRef<ScrollView>(null);
   const content = useRef<View>(null);
   const tops = useRef<number[]>([]);
+  const { scrollerProps, contentProps } = useFocusInSight(scroller, content);
 
   const reveal = useCallback((view: View) => {
     if (!content.current) return;
@@ -26,8 +28,8 @@ export function ScrollBody({ children }: { children: ReactNode }) {
   }, []);
 
   return (
-    <ScrollView ref={scroller} keyboardShouldPersistTaps="handled">
-      <View ref={content} collapsable={false} style={styles.content}>
+    <ScrollView ref={scroller} keyboardShouldPersistTaps="handled" {...scrollerProps}>
+      <View ref={content} collapsable={false} style={styles.content} {...contentProps}>
         <RevealContext value={reveal}>{children}</RevealContext>
       </View>
     </ScrollView>

@@ -41,6 +41,7 @@ export function ToastHost() {
       type="done"
       position="bottom"
       bottomOffset={bottom + ABOVE_FOOTER}
+      avoidKeyboard={false}
       swipeable={false}
       config={MESSAGES}
     />

@@ -1,9 +1,11 @@
 import { DefaultTheme } from '@react-navigation/native';
-import { useMemo } from 'react';
+import { useEffect, useMemo } from 'react';
+import { Appearance as NativeAppearance } from 'react-native';
 import { ToastHost } from '../components/toast';
 import { Navigation } from '../navigation';
 import { useAppSelector } from '../store/useStore';
 import { useColors } from '../theme';
+import { AboveKeyboard } from './AboveKeyboard';
 import { Appearance } from './Appearance';
 
 const NO_DOCUMENT_TITLE = { enabled: false };
@@ -20,10 +22,16 @@ function ThemedNavigation() {
 /** The app once its journal is open. */
 export function Workspace() {
   const appearance = useAppSelector(state => state.phone.preferences.appearance);
+  // The keyboard, the calendar and the picker's list are drawn by the phone, and follow this.
+  useEffect(() => {
+    NativeAppearance.setColorScheme(appearance === 'system' ? 'unspecified' : appearance);
+  }, [appearance]);
   return (
     <Appearance mode={appearance}>
-      <ThemedNavigation />
-      <ToastHost />
+      <AboveKeyboard>
+        <ThemedNavigation />
+        <ToastHost />
+      </AboveKeyboard>
     </Appearance>
   );
 }

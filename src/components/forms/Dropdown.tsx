@@ -1,19 +1,16 @@
 import { Picker } from '@react-native-picker/picker';
 import { View } from 'react-native';
-import { INPUT_TYPE, themedStyles } from '../../theme';
+import { INPUT_TYPE, RADIUS, themedStyles } from '../../theme';
 import { PickBox, type DropdownProps } from './PickBox';
 
-/** The picker lies unseen over a box in the app's own style, and opens its menu when pressed. */
+/**
+ * The picker lies under a box in the app's own style, and presses go through to it. It is covered
+ * rather than transparent, because TalkBack skips a view that has no opacity.
+ */
 export function Dropdown({ label, options, value, invalid, onChange }: DropdownProps) {
   const styles = useStyles();
   return (
-    <View>
-      <PickBox
-        text={options.find(option => option.value === value)?.label}
-        blank={value === ''}
-        icon="chevron-down"
-        invalid={invalid}
-      />
+    <View style={styles.frame}>
       <Picker
         accessibilityLabel={label}
         aria-label={label}
@@ -26,18 +23,28 @@ export function Dropdown({ label, options, value, invalid, onChange }: DropdownP
           <Picker.Item key={option.value} {...option} />
         ))}
       </Picker>
+      <View collapsable={false} style={styles.cover}>
+        <PickBox
+          text={options.find(option => option.value === value)?.label}
+          blank={value === ''}
+          icon="chevron-down"
+          invalid={invalid}
+        />
+      </View>
     </View>
   );
 }
 
 const useStyles = themedStyles(colors => ({
+  frame: { borderRadius: RADIUS.control, overflow: 'hidden' },
+  cover: { pointerEvents: 'none' },
   picker: {
     ...INPUT_TYPE.text,
     position: 'absolute',
     width: '100%',
     height: '100%',
-    opacity: 0,
+    borderWidth: 0,
     color: colors.text,
-    backgroundColor: colors.surface,
+    backgroundColor: colors.field,
   },
 }));

@@ -6,7 +6,7 @@ import {
   useRef,
   type ReactNode,
 } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { t } from '../../i18n';
 import { RevealContext } from '../ScrollBody';
 import { Text } from '../Text';
@@ -37,6 +37,10 @@ interface FieldFrameProps {
 /** A control with its label above, and its hint or its error below. */
 export function Field({ label, hint, error, optional, children }: FieldFrameProps) {
   const view = useRevealOnFailedSave(!!error);
+  // A phone's screen reader does not speak an alert that appears.
+  useEffect(() => {
+    if (error) AccessibilityInfo.announceForAccessibility(label ? `${label}: ${error}` : error);
+  }, [label, error]);
   return (
     <View ref={view} collapsable={false} style={styles.field}>
       {!!label && (
@@ -47,7 +51,7 @@ export function Field({ label, hint, error, optional, children }: FieldFrameProp
       )}
       {children}
       {error ? (
-        <Text role="alert" aria-live="polite" variant="note" color="danger">
+        <Text role="alert" variant="note" color="danger">
           {error}
         </Text>
       ) : (
