@@ -3,6 +3,16 @@ const transformIgnorePatterns = [
   'node_modules/(?!(@?react-native|@react-navigation|@rneui|@dr.pogodin|@reduxjs|immer|react-redux|react-error-boundary|sql-template-tag|uuid))',
 ];
 
+/** React Native's own renderer, resolving `.ios` or `.android` files as Metro does. */
+const phone = os => ({
+  displayName: os,
+  preset: '@react-native/jest-preset',
+  haste: { defaultPlatform: os, platforms: ['android', 'ios', 'native'] },
+  roots: ['<rootDir>/test/native/both', `<rootDir>/test/native/${os}`],
+  setupFiles: ['react-native-gesture-handler/jestSetup'],
+  transformIgnorePatterns,
+});
+
 module.exports = {
   testTimeout: 60_000,
   projects: [
@@ -11,5 +21,8 @@ module.exports = {
       roots: ['<rootDir>/test/unit'],
       transformIgnorePatterns,
     },
+    phone('android'),
+    phone('ios'),
+    { displayName: 'release', roots: ['<rootDir>/test/native/release'] },
   ],
 };

@@ -111,6 +111,7 @@ async function drawIos(page: Page) {
 
 async function drawAll() {
   write('assets/icon.svg', ROUNDED_ICON);
+  write('dev/favicon.svg', ROUNDED_ICON);
   const browser = await chromium.launch(chromiumOptions());
   const page = await browser.newPage();
   await drawAndroid(page);

@@ -21,8 +21,7 @@ function Picture(props: ViewfinderProps & { device: CameraDevice }) {
   const camera = useRef<CameraRef>(null);
   const [session, setSession] = useState<'stopped' | 'running' | 'failed'>('stopped');
   const hasFailed = session === 'failed';
-  // Frames that were already being read arrive after the camera is told to stop.
-  const output = useCodeOutput(code => active && onCode(code));
+  const output = useCodeOutput(onCode);
 
   const report = useEffectEvent(onState);
   useEffect(() => {

@@ -1,0 +1,34 @@
+import { fireEvent, render, screen } from '@testing-library/react-native';
+import { useState } from 'react';
+import { Dropdown } from '../../../src/components/forms/Dropdown';
+import { Appearance } from '../../../src/shell/Appearance';
+
+const OPTIONS = [
+  { value: 'r22', label: 'R-22' },
+  { value: 'r410a', label: 'R-410A' },
+];
+
+function GasDropdown() {
+  const [gas, setGas] = useState('r22');
+  return <Dropdown label="Gas" options={OPTIONS} value={gas} invalid={false} onChange={setGas} />;
+}
+
+const box = () => screen.getByRole('button', { name: 'Gas' });
+const wheels = () => screen.UNSAFE_root.findAll(node => String(node.type) === 'RNCPicker');
+
+test('the wheel unfolds beneath its box, and the box says what is chosen', () => {
+  render(
+    <Appearance mode="light">
+      <GasDropdown />
+    </Appearance>,
+  );
+  expect(wheels()).toHaveLength(0);
+
+  fireEvent.press(box());
+  expect(box()).toBeExpanded();
+  fireEvent(wheels()[0], 'change', { nativeEvent: { newValue: 'r410a', newIndex: 1 } });
+  expect(box()).toHaveAccessibilityValue({ text: 'R-410A' });
+
+  fireEvent.press(box());
+  expect(wheels()).toHaveLength(0);
+});
