@@ -45,6 +45,12 @@ export type RouteParams = {
   ReceiveStock: { supplierId?: string } | undefined;
 
   Reports: undefined;
+  ComplianceReport: undefined;
+  UsageReport: undefined;
+  LeakReport: undefined;
+  InventoryReport: undefined;
+  RevenueReport: undefined;
+  RentalReport: undefined;
 
   Settings: undefined;
   Sync: undefined;

@@ -1,11 +1,17 @@
 import { configureStore } from '@reduxjs/toolkit';
 import { api, type StoreExtra } from './api';
 import { phoneSlice, phoneStateOf } from './phone';
+import { reportMonthSlice } from './reportMonth';
 import { syncSlice } from './sync';
 
 export const createStore = (extra: StoreExtra) =>
   configureStore({
-    reducer: { [api.reducerPath]: api.reducer, phone: phoneSlice.reducer, sync: syncSlice.reducer },
+    reducer: {
+      [api.reducerPath]: api.reducer,
+      phone: phoneSlice.reducer,
+      reportMonth: reportMonthSlice.reducer,
+      sync: syncSlice.reducer,
+    },
     preloadedState: { phone: phoneStateOf(extra.journal), sync: extra.sync.status },
     middleware: defaults =>
       defaults({

@@ -1,4 +1,5 @@
 export { common } from './common';
+export { csv } from './csv';
 export { cylinders } from './cylinders';
 export { entries } from './entries';
 export { gates } from './gates';
