@@ -1,7 +1,7 @@
 import { lazy, Suspense, useSyncExternalStore } from 'react';
 import { DEMO_COMPANY, DEMO_PIN } from '../demo/logins';
-import { switchedOffline } from '../standIns/network';
 import { openInAnotherTab } from '../standIns/sqlite';
+import { SyncControls } from './SyncControls';
 import './panel.css';
 
 const Samples = lazy(async () => ({ default: (await import('./Samples')).Samples }));
@@ -21,7 +21,6 @@ const PHONES = [
 /** The controls beside the phone on a wide window. */
 export function Panel({ phone }: { phone: string | null }) {
   const isWide = useSyncExternalStore(followWidth, () => wideWindow.matches);
-  const offline = useSyncExternalStore(switchedOffline.subscribe, switchedOffline.get);
   const isTaken = useSyncExternalStore(openInAnotherTab.subscribe, openInAnotherTab.get);
   if (!isWide) return null;
   return (
@@ -46,15 +45,7 @@ export function Panel({ phone }: { phone: string | null }) {
         Any <code>/?phone=NAME</code> is another phone. The demo’s manager PIN is{' '}
         <code>{DEMO_PIN}</code>.
       </p>
-      <label>
-        <input
-          type="checkbox"
-          role="switch"
-          checked={offline}
-          onChange={() => switchedOffline.set(!offline)}
-        />
-        Offline
-      </label>
+      <SyncControls phone={phone} />
       <h2>Sample barcodes</h2>
       <p>Press one to hold it up to the camera, and open Scan.</p>
       <Suspense>

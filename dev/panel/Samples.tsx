@@ -1,5 +1,8 @@
 import { toCanvas } from 'bwip-js/browser';
 import { useSyncExternalStore } from 'react';
+import { formatInvitation } from '../../src/domain/syncCode';
+import { DEMO_SYNC_CODE } from '../demo/logins';
+import { demoCompanyId } from '../phones';
 import { heldSample } from '../standIns/Webcam';
 
 function draw(bcid: string, text: string): string {
@@ -10,12 +13,20 @@ function draw(bcid: string, text: string): string {
   return canvas.toDataURL();
 }
 
-const SAMPLES = [
+const TAGS = [
   { symbology: 'code128', tag: 'TB-0114', about: 'R-410A jug' },
   { symbology: 'qrcode', tag: 'RC-0212', about: 'Recovery cylinder' },
   { symbology: 'code128', tag: 'RN-4471', about: 'Rental, due soon' },
   { symbology: 'ean13', tag: '0036000291452', about: 'Not tagged yet' },
 ].map(sample => ({ ...sample, picture: draw(sample.symbology, sample.tag) }));
+
+const INVITATION = {
+  tag: 'Join QR',
+  about: 'Scan it from Sync',
+  picture: draw('qrcode', formatInvitation({ address: location.origin, code: DEMO_SYNC_CODE })),
+};
+
+const SAMPLES = demoCompanyId ? [...TAGS, INVITATION] : TAGS;
 
 export function Samples() {
   const held = useSyncExternalStore(heldSample.subscribe, heldSample.get);

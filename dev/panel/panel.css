@@ -24,6 +24,10 @@
     color: var(--ink);
     font: 13px/1.45 Inter-SemiBold;
   }
+  p a {
+    color: var(--accent);
+    font-family: Inter-SemiBold;
+  }
   code {
     padding: 1px 5px;
     border-radius: 5px;

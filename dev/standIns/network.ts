@@ -1,10 +1,11 @@
 import type { Network, SyncAccess } from '../../src/platform';
 import { SyncFailure } from '../../src/sync/client';
 import { httpSyncClient } from '../../src/sync/httpClient';
+import { hasNoServer } from '../phones';
 import { signal } from '../signal';
 
 /** The panel's offline switch. */
-export const switchedOffline = signal(false);
+export const switchedOffline = signal(hasNoServer);
 
 export const browserNetwork: Network = {
   watch(listener) {
