@@ -30,6 +30,7 @@ const ENTRY_KINDS = [
 const ENTRY_SUBKINDS = ['opening', 'weigh', 'gas', 'empty', 'retire', 'delete'] as const;
 
 export const MAX_RENTAL_DAYS = 3650;
+export const MAX_DELIVERY_LINES = 200;
 
 export type CylinderType = (typeof CYLINDER_TYPES)[number];
 export type Ownership = (typeof OWNERSHIPS)[number];

@@ -1,6 +1,6 @@
 import type { Day } from '../domain/calendar';
 import type { When } from '../domain/ledger/timing';
-import type { Cylinder } from '../domain/records';
+import { MAX_DELIVERY_LINES, type Cylinder } from '../domain/records';
 import { tagKey } from '../domain/tags';
 import type { Change } from './change';
 import { reading } from './cylinderActions';
@@ -11,8 +11,6 @@ import { refuse, underField } from './refusal';
 import { service } from './service';
 import { settleTerms } from './stays';
 import { requireFreeTag } from './tags';
-
-export const MAX_DELIVERY_LINES = 200;
 
 export type NewCylinderLine = Omit<CylinderInput, 'place' | 'supplierId'>;
 

@@ -15,7 +15,16 @@ const shownFields = new WeakMap<object, Set<string>>();
 
 /** Whether an error set on this field would be seen. */
 export const isFieldShown = (control: object, name: string) =>
-  shownFields.get(control)?.has(name) === true;
+  [name, name.replace(/\d+\..+/, '*')].some(path => shownFields.get(control)?.has(path));
+
+/** Says that this field's errors are seen. `lines.*` is for a list that opens a line at fault. */
+export function useShowsErrors(control: object, name: string) {
+  useEffect(() => {
+    const shown = shownFields.get(control) ?? new Set();
+    shownFields.set(control, shown.add(name));
+    return () => void shown.delete(name);
+  }, [control, name]);
+}
 
 /** Binds a control to its form. `frame` goes to `Field`. */
 export function useField<Value, Typed extends FieldValues>(
@@ -23,11 +32,7 @@ export function useField<Value, Typed extends FieldValues>(
   onChanged?: (value: Value) => void,
 ) {
   const { field, fieldState } = useController({ control, name });
-  useEffect(() => {
-    const shown = shownFields.get(control) ?? new Set();
-    shownFields.set(control, shown.add(name));
-    return () => void shown.delete(name);
-  }, [control, name]);
+  useShowsErrors(control, name);
 
   return {
     value: field.value as Value,
