@@ -7,6 +7,7 @@ import { DatePicker } from './DatePicker';
 import { network } from './network';
 import { shareFile } from './shareFile';
 import { openSqlite } from './sqlite';
+import { sync } from './sync';
 
 export const phonePlatform: Platform = {
   openSqlite,
@@ -17,4 +18,5 @@ export const phonePlatform: Platform = {
   network,
   onBackButton,
   clock: Date,
+  sync,
 };
