@@ -73,6 +73,26 @@ export const listEntries = (db: Db, filter: EntryFilter, offset = 0) =>
 export const readEntry = (db: Db, id: string) =>
   db.get<EntryView>(sql`${ENTRY_VIEWS} WHERE t.id = ${id}`);
 
+export interface EntryDetail extends EntryView {
+  /** What this entry corrects. Its void says who did that, when and why. */
+  original: Entry | null;
+  /** The entry that corrects this one. */
+  replacementId: string | null;
+}
+
+export async function readEntryDetail(db: Db, id: string): Promise<EntryDetail | null> {
+  const entry = await readEntry(db, id);
+  if (!entry) return null;
+  const replacement = await db.get<{ id: string }>(sql`
+    SELECT id FROM transactions WHERE cylinderId = ${entry.cylinderId} AND correctsId = ${id}
+    ORDER BY voided, createdAt DESC`);
+  return {
+    ...entry,
+    original: entry.correctsId === null ? null : await readEntry(db, entry.correctsId),
+    replacementId: replacement?.id ?? null,
+  };
+}
+
 /** The bare records, in no order, for a service to work on. */
 export const readEntryRecords = (db: Db, filter: EntryFilter) =>
   db.all<Entry>(

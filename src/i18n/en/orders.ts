@@ -15,8 +15,7 @@ export const orders = {
   open: {
     title: 'Open service orders',
     log: 'All orders',
-    none: 'No order is open',
-    noneDetail: 'Past work is in the order log',
+    none: 'None. An order that is kept open for another visit waits here.',
     more: 'View all {{count, digits}} open orders',
   },
   lines: 'Lines',

@@ -31,7 +31,7 @@ export const sites = {
     pastYear: 'Past 12 months',
     allTime: 'All time',
     ofCharge: '{{leakedLb, lb}} of {{fullChargeLb, lb}}',
-    percent: '{{percent}}%',
+    percent: '{{percent, digits}}%',
     noFullCharge: 'Record the full charge from the nameplate to measure leaks against it.',
     addFullCharge: 'Add the full charge',
   },

@@ -1,3 +1,5 @@
 import type { Screens } from '../../routes';
+import { EntriesScreen } from './EntriesScreen';
+import { EntryScreen } from './EntryScreen';
 
-export const entryScreens = {} satisfies Screens;
+export const entryScreens = { Entries: EntriesScreen, Entry: EntryScreen } satisfies Screens;

@@ -14,6 +14,7 @@ import { t } from '../../i18n';
 import { useAppNavigation } from '../../routes';
 import { useOverviewQuery } from '../../store/home';
 import { useCompanyNameQuery } from '../../store/settings';
+import { OpenOrdersSection } from '../orders/OpenOrdersSection';
 import { SyncStatusButton } from '../sync/SyncStatusButton';
 import { AlertsSection } from './AlertsSection';
 import { FirstSteps } from './FirstSteps';
@@ -76,6 +77,7 @@ export function HomeScreen() {
             {overview.hasCylinders && <StatStrip stats={statsOf(overview)} />}
             <FirstSteps {...overview} />
             {overview.hasCylinders && <AlertsSection />}
+            {(overview.hasCylinders || overview.hasSites) && <OpenOrdersSection />}
             <Tiles
               tiles={DESTINATIONS.map(([route, icon]) => ({
                 icon,

@@ -1,4 +1,5 @@
 import type { Screens } from '../../routes';
+import { OrderScreen } from './OrderScreen';
 import { OrdersScreen } from './OrdersScreen';
 
-export const orderScreens = { Orders: OrdersScreen } satisfies Screens;
+export const orderScreens = { Orders: OrdersScreen, Order: OrderScreen } satisfies Screens;

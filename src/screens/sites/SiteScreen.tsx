@@ -10,11 +10,11 @@ import { Text } from '../../components/Text';
 import type { Site } from '../../domain/records';
 import { t } from '../../i18n';
 import type { ScreenProps } from '../../routes';
-import { useSiteQuery, useWorkplaceUsageQuery } from '../../store/sites';
+import { useSiteQuery } from '../../store/sites';
 import { NewOrderButton } from '../orders/NewOrderButton';
 import { CylindersSection, EquipmentSection, OrdersSection } from './SiteSections';
 import { SiteSheet } from './SiteSheet';
-import { UsageStrip } from './Usage';
+import { WorkplaceUsage } from './Usage';
 
 function SiteCard({ site: { address, lat, lng, notes } }: { site: Site }) {
   return (
@@ -35,7 +35,6 @@ export function SiteScreen({ route }: ScreenProps<'Site'>) {
   const { siteId } = route.params;
   const openSheet = useOpenSheet();
   const query = useSiteQuery(siteId);
-  const usageQuery = useWorkplaceUsageQuery({ siteId });
   const { data: site } = query;
   return (
     <Screen
@@ -52,9 +51,7 @@ export function SiteScreen({ route }: ScreenProps<'Site'>) {
             <ScrollBody>
               {shown.deleted && <DeletedNotice {...record} />}
               <SiteCard site={shown} />
-              <Loaded inline query={usageQuery}>
-                {usage => <UsageStrip usage={usage} />}
-              </Loaded>
+              <WorkplaceUsage siteId={siteId} />
               <EquipmentSection site={shown} />
               <OrdersSection siteId={siteId} />
               <CylindersSection site={shown} />

@@ -1,10 +1,12 @@
+import { Loaded } from '../../components/lists/Loaded';
 import { Notice } from '../../components/Notice';
 import { Pounds } from '../../components/Pounds';
 import { StatStrip } from '../../components/StatStrip';
 import { Text } from '../../components/Text';
-import type { Usage } from '../../database/usage';
+import type { Usage, UsageScope } from '../../database/usage';
 import { formatWeight } from '../../domain/weight';
 import { t } from '../../i18n';
+import { useWorkplaceUsageQuery } from '../../store/sites';
 
 export function UsageStrip({ usage }: { usage: Usage }) {
   const { chargedLb, recoveredLb, leakedLb, putBackLb } = usage;
@@ -23,6 +25,15 @@ export function UsageStrip({ usage }: { usage: Usage }) {
       />
       {putBackLb > 0 && <Notice text={t('sites.usage.putBack', { putBackLb })} />}
     </>
+  );
+}
+
+/** All that was ever done at a site, or on one piece of its equipment. */
+export function WorkplaceUsage(scope: UsageScope) {
+  return (
+    <Loaded inline query={useWorkplaceUsageQuery(scope)}>
+      {usage => <UsageStrip usage={usage} />}
+    </Loaded>
   );
 }
 

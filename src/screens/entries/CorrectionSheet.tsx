@@ -1,0 +1,71 @@
+import { skipToken } from '@reduxjs/toolkit/query';
+import { useMemo } from 'react';
+import { useWatch } from 'react-hook-form';
+import { FormSheet } from '../../components/forms/FormSheet';
+import { TextField } from '../../components/forms/TextField';
+import { useSubmit } from '../../components/forms/useSubmit';
+import { useZodForm } from '../../components/forms/useZodForm';
+import { WhenFields } from '../../components/forms/WhenFields';
+import { asRefusal } from '../../components/gates/useAttempt';
+import type { SheetProps } from '../../components/sheets/SheetHost';
+import { showToast } from '../../components/toast';
+import type { EntryView } from '../../database/entries';
+import { actionOf } from '../../domain/ledger/entries';
+import { t } from '../../i18n';
+import { refusalMessage } from '../../i18n/words';
+import { useCorrectEntryMutation, useCorrectionPreviewQuery } from '../../store/entries';
+import { useToday } from '../../store/phone';
+import { ParticularFields, WeightFields } from './CorrectionFields';
+import { correctionSchema, correctionText, type TypedCorrection } from './correctionForm';
+import { CylinderOutcome, Obstacle } from './Outcome';
+
+// The reason has no bearing on the outcome, so the preview does not wait for it.
+const ANY_REASON = '-';
+
+/** Closes with the id of the entry that replaces the one given. */
+export function CorrectionSheet({ entry, close }: SheetProps<string> & { entry: EntryView }) {
+  const today = useToday();
+  const [correct] = useCorrectEntryMutation();
+  const schema = useMemo(() => correctionSchema(entry, today), [entry, today]);
+  const form = useZodForm(schema, correctionText(entry));
+  const { control } = form;
+  const submission = useSubmit(form, async correction => {
+    const { entryId } = await correct(correction).unwrap();
+    showToast('done', t('entries.correct.done'));
+    close(entryId);
+  });
+
+  const soFar = useWatch({
+    control,
+    compute: (typed: TypedCorrection) =>
+      schema.safeParse({ ...typed, reason: ANY_REASON }).data ?? null,
+  });
+  const { data, error } = useCorrectionPreviewQuery(soFar ?? skipToken);
+  const refusal = soFar && error && asRefusal(error);
+
+  return (
+    <FormSheet
+      title={t('entries.correct.title', { entry: t(`journal.action.${actionOf(entry)}`) })}
+      action={{
+        icon: 'check',
+        title: t('entries.correct.action'),
+        unavailable: refusal && refusalMessage(refusal),
+      }}
+      submission={submission}
+      onCancel={close}
+    >
+      <WeightFields entry={entry} />
+      {refusal
+        ? refusal.code !== 'nothingChanged' && <Obstacle refusal={refusal} onLeave={close} />
+        : soFar && data && <CylinderOutcome {...data} />}
+      <ParticularFields entry={entry} />
+      <WhenFields />
+      <TextField
+        control={control}
+        name="reason"
+        label={t('entries.reason')}
+        hint={t('entries.correct.reasonHint')}
+      />
+    </FormSheet>
+  );
+}
