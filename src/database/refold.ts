@@ -6,6 +6,7 @@ import { fold, weightAlertOf } from '../domain/ledger/fold';
 import type { CylinderState, Gravities, Step } from '../domain/ledger/types';
 import type { Cylinder } from '../domain/records';
 import type { Row } from '../domain/rows';
+import { searchKey } from '../domain/text';
 import type { Db } from './connection';
 import { upsert, valuesOf } from './fragments';
 import { readRefrigerantsById } from './refrigerants';
@@ -28,7 +29,7 @@ const stateValues = (state: CylinderState) => STATE_COLUMNS.map(column => state[
 
 const CYLINDER_COLUMNS = [
   ...['cylinderId', 'refrigerantId', 'limitLb', 'isOnHand', 'isRecovery', 'isOpenRental'],
-  ...['weightAlert', 'lastEntryAt', ...STATE_COLUMNS],
+  ...['weightAlert', 'lastEntryAt', 'locationKey', ...STATE_COLUMNS],
 ];
 const cylinderValues = (cylinder: Cylinder, state: CylinderState, last?: FoldedEntry) => [
   cylinder.id,
@@ -39,6 +40,7 @@ const cylinderValues = (cylinder: Cylinder, state: CylinderState, last?: FoldedE
   isOpenRental(cylinder.ownership, state.status),
   weightAlertOf(cylinder, state),
   last ? `${last.date} ${last.time}` : '',
+  searchKey(state.locationLabel ?? ''),
   ...stateValues(state),
 ];
 
@@ -109,11 +111,11 @@ export async function cylindersTouchedBy(db: Db, rows: readonly Row[]): Promise<
     if (table === 'refrigerants') gases.push(id);
   }
   if (gases.length > 0) {
-    // A recovery cylinder's limit depends on its gas's specific gravity.
-    const holders = await db.all<{ cylinderId: string }>(
-      sql`SELECT cylinderId FROM cylinderStates WHERE isRecovery AND refrigerantId IN ${valuesOf(gases)}`,
-    );
-    for (const { cylinderId } of holders) ids.add(cylinderId);
+    // A recovery cylinder's limit, now or in its past, depends on the gravity of the gas that it held.
+    const holders = await db.all<{ id: string }>(sql`
+      SELECT id FROM cylinders c WHERE type = 'recovery' AND waterCapacityLb IS NOT NULL AND EXISTS (
+        SELECT 1 FROM transactions WHERE cylinderId = c.id AND refrigerantId IN ${valuesOf(gases)})`);
+    for (const { id } of holders) ids.add(id);
   }
   return [...ids];
 }

@@ -1,6 +1,8 @@
 import { createAsyncStorage } from '@react-native-async-storage/async-storage';
 import { Linking } from 'react-native';
+import { syncServer } from '../../app.json';
 import type { Platform } from '../platform';
+import { httpSyncClient } from '../sync/httpClient';
 import { onBackButton } from './backButton';
 import { Viewfinder } from './camera/Viewfinder';
 import { DatePicker } from './DatePicker';
@@ -18,5 +20,6 @@ export const phonePlatform: Platform = {
   network,
   onBackButton,
   clock: Date,
+  sync: { serverAddress: syncServer || null, connect: httpSyncClient },
   sync,
 };

@@ -46,8 +46,10 @@ async function fetchPage(link: Link, { since, seen }: Omit<PullRequest, 'limit'>
   }
 }
 
-const storePage = ({ journal }: Link, { rows, more }: PulledPage) =>
-  journal.database.write(async db => {
+async function storePage(link: Link, { rows, more, serverTime }: PulledPage): Promise<boolean> {
+  // A phone never holds rows later than `seen`, so it notices every restore that lost some of them.
+  if (serverTime !== link.bookmark.seen) await link.remember({ seen: serverTime });
+  return link.journal.database.write(async db => {
     const hasNews = await mergePulled(db, rows);
     if (!more) {
       await finishJoining(db);
@@ -56,6 +58,7 @@ const storePage = ({ journal }: Link, { rows, more }: PulledPage) =>
     }
     return hasNews;
   });
+}
 
 async function turnPage(link: Link, page: PulledPage, watcher: PullWatcher): Promise<void> {
   const place = { since: page.since, seen: page.serverTime };

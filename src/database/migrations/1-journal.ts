@@ -61,7 +61,7 @@ const caches = [
     limitLb INTEGER NOT NULL, status TEXT NOT NULL, heldSince TEXT NOT NULL,
     locationType TEXT NOT NULL, locationLabel TEXT, locationSiteId TEXT,
     isOnHand INTEGER NOT NULL, isRecovery INTEGER NOT NULL, isOpenRental INTEGER NOT NULL,
-    weightAlert TEXT, lastEntryAt TEXT NOT NULL)`,
+    weightAlert TEXT, lastEntryAt TEXT NOT NULL, locationKey TEXT NOT NULL)`,
   'CREATE INDEX stock ON cylinderStates (isOnHand, refrigerantId, isRecovery, netLb)',
   'CREATE INDEX statesByLastEntry ON cylinderStates (isOnHand, lastEntryAt)',
   'CREATE INDEX openRentals ON cylinderStates (isOpenRental) WHERE isOpenRental = 1',
