@@ -3,6 +3,8 @@ import type { NativeStackNavigationProp } from '@react-navigation/native-stack';
 import type { ComponentType } from 'react';
 import type { CylinderFilter } from './database/cylinders';
 import type { EntryFilter } from './database/entries';
+import type { PurchaseKey } from './database/purchases';
+import type { OutstandingFilter } from './database/suppliers';
 import type { OrderStatus } from './domain/records';
 import type { LineKind } from './services/lines';
 
@@ -42,6 +44,9 @@ export type RouteParams = {
 
   Suppliers: undefined;
   Supplier: { supplierId: string };
+  Outstanding: OutstandingFilter;
+  Purchases: { supplierId: string };
+  Purchase: PurchaseKey;
   ReceiveStock: { supplierId?: string } | undefined;
 
   Reports: undefined;

@@ -1,12 +1,26 @@
-import { listSuppliers } from '../database/suppliers';
+import {
+  listOutstanding,
+  listSupplierAccounts,
+  listSuppliers,
+  readSupplierAccount,
+} from '../database/suppliers';
 import { addSupplier, editSupplier } from '../services/suppliers';
-import { api, reading, saving } from './api';
+import { api, paging, reading, saving } from './api';
 
-export const { useSuppliersQuery, useAddSupplierMutation, useEditSupplierMutation } =
-  api.injectEndpoints({
-    endpoints: build => ({
-      suppliers: build.query(reading(listSuppliers)),
-      addSupplier: build.mutation(saving(addSupplier)),
-      editSupplier: build.mutation(saving(editSupplier)),
-    }),
-  });
+export const {
+  useSuppliersQuery,
+  useSupplierAccountsInfiniteQuery,
+  useSupplierAccountQuery,
+  useOutstandingInfiniteQuery,
+  useAddSupplierMutation,
+  useEditSupplierMutation,
+} = api.injectEndpoints({
+  endpoints: build => ({
+    suppliers: build.query(reading(listSuppliers)),
+    supplierAccounts: build.infiniteQuery(paging(listSupplierAccounts)),
+    supplierAccount: build.query(reading(readSupplierAccount)),
+    outstanding: build.infiniteQuery(paging(listOutstanding)),
+    addSupplier: build.mutation(saving(addSupplier)),
+    editSupplier: build.mutation(saving(editSupplier)),
+  }),
+});

@@ -26,6 +26,16 @@ export function StatusBadge({
   return <Badge tone={tone ?? 'neutral'} label={t(`journal.status.${status}`)} />;
 }
 
+export function AlertBadges({ cylinder }: { cylinder: CylinderView }) {
+  return alertsOf(cylinder, useToday()).map(({ kind, severity, daysLeft }) => (
+    <Badge
+      key={kind}
+      tone={severity}
+      label={t(`journal.alertBadge.${kind}`, { count: daysLeft })}
+    />
+  ));
+}
+
 type Drawn = Pick<CylinderView, 'refrigerantId' | 'netLb' | 'limitLb' | 'type'>;
 
 export function CylinderPicture({ cylinder, height }: { cylinder: Drawn; height?: number }) {
@@ -48,18 +58,11 @@ export function CylinderRow({
   onPress?: () => unknown;
 }) {
   const navigation = useAppNavigation();
-  const alerts = alertsOf(cylinder, useToday());
   return (
     <Row
       leading={<CylinderPicture cylinder={cylinder} />}
       title={cylinder.tag}
-      badges={alerts.map(({ kind, severity, daysLeft }) => (
-        <Badge
-          key={kind}
-          tone={severity}
-          label={t(`journal.alertBadge.${kind}`, { count: daysLeft })}
-        />
-      ))}
+      badges={<AlertBadges cylinder={cylinder} />}
       detail={dotted(
         cylinder.refrigerantCode,
         cylinder.status !== 'retired' && locationName(cylinder),

@@ -1,1 +1,52 @@
-export const suppliers = {} as const;
+export const suppliers = {
+  title: 'Suppliers',
+  search: 'Search name or location',
+  count_one: '{{count}} supplier',
+  count_other: '{{count, digits}} suppliers',
+  countSoFar: 'More than {{count, digits}} suppliers',
+  none: {
+    title: 'No suppliers yet',
+    body: 'Add who you buy or rent from, and Tarebook tracks their deliveries, due dates and deposits.',
+  },
+  rentalCount_zero: 'No open rentals',
+  rentalCount_one: '{{count}} open rental',
+  rentalCount_other: '{{count, digits}} open rentals',
+  held: 'in deposits',
+  deposit: 'deposit',
+  due: 'Due {{due, day}}',
+  period_one: 'Rentals are due after {{count}} day',
+  period_other: 'Rentals are due after {{count, digits}} days',
+  stats: {
+    rentals_one: 'open rental',
+    rentals_other: 'open rentals',
+    deposits: 'deposits held',
+    received: 'lb, past year',
+  },
+  rented: {
+    title: 'Open rentals',
+    none: { title: 'No open rentals', body: 'Nothing is on rent from this supplier.' },
+  },
+  owned: {
+    title: 'Other deposits',
+    none: { title: 'No other deposits', body: 'None of your own cylinders has a deposit here.' },
+  },
+  purchases: {
+    title: 'Purchases',
+    none: { title: 'No purchases yet', body: 'Deliveries show here once they are received.' },
+  },
+  purchase: {
+    invoice: 'Invoice {{reference}}',
+    delivery: 'Delivery',
+    tagged: 'Tagged cylinders',
+    receivedOn: 'Received {{date, day}}',
+    taggedOn: 'Tagged {{date, day}}',
+    cylinders_one: 'cylinder',
+    cylinders_other: 'cylinders',
+    received: 'lb received',
+    cost: 'cost',
+    none: {
+      title: 'Nothing is left here',
+      body: 'Its entries have been voided, or corrected to another day or invoice.',
+    },
+  },
+} as const;

@@ -6,7 +6,7 @@ import type { Weight } from '../../domain/weight';
 import { t } from '../../i18n';
 import { poundsAndOunces } from '../../i18n/words';
 import { RADIUS, themedStyles, type ColorName } from '../../theme';
-import { boundsOf, netOf } from './typedWeights';
+import { boundsOf, drawnAs, netOf } from './typedWeights';
 import type { CylinderFieldsProps } from './useCylinderFields';
 
 function remarkOn(
@@ -37,10 +37,7 @@ export function NetGauge({
   const [remark, color] = remarkOn(netLb, bounds, typed.type === 'recovery');
   return (
     <View role="status" aria-label={t('intake.net.label')} style={styles.gauge}>
-      <CylinderPicture
-        height={76}
-        cylinder={{ ...typed, netLb: bounds ? (netLb ?? 0) : 0, limitLb: bounds?.limitLb ?? 0 }}
-      />
+      <CylinderPicture height={76} cylinder={drawnAs(typed, gases, netLb)} />
       <View style={styles.words}>
         {netLb === null ? (
           <Text variant="title" color="muted">

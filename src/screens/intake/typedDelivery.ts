@@ -43,6 +43,8 @@ export function returningLine(cylinder: CylinderView): TypedLine {
   return { ...typed, grossLb, origin, cylinderId: cylinder.id };
 }
 
+export const isUntagged = (line: TypedLine) => line.tag.trim() === '';
+
 export const hasOnlyATag = (line: TypedLine) => shallowEqual({ ...line, tag: '' }, BLANK_LINE);
 
 /** Tags scanned before the first cylinder was described take after the line above them. */

@@ -30,6 +30,12 @@ export function boundsOf(typed: TypedCylinder, gases: Refrigerant[]) {
   };
 }
 
+/** What the cylinder's picture needs. It is drawn empty until its level is known. */
+export function drawnAs(typed: TypedCylinder, gases: Refrigerant[], netLb = netOf(typed)) {
+  const limitLb = boundsOf(typed, gases)?.limitLb ?? 0;
+  return { ...typed, limitLb, netLb: limitLb > 0 ? (netLb ?? 0) : 0 };
+}
+
 /** The gross of the cylinder when it is full or empty, or blank while that is not known. */
 export function grossWhen(level: 'full' | 'empty', typed: TypedCylinder): string {
   const tareLb = weightIn(typed.tareLb);
