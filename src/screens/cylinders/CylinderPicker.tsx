@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { GlyphButton } from '../../components/buttons/GlyphButton';
+import { Segmented } from '../../components/buttons/Segmented';
 import { CylinderRow } from '../../components/records/CylinderRow';
 import { PickSheet } from '../../components/sheets/PickSheet';
 import type { SheetProps } from '../../components/sheets/SheetHost';
@@ -8,13 +9,20 @@ import { t } from '../../i18n';
 import { useCylindersInfiniteQuery } from '../../store/cylinders';
 import { useScanCylinder } from '../scan/useFindCylinder';
 
-/** Lists the cylinders that pass `filter`. A scan can give any cylinder, which the caller then judges. */
+const SCOPES = (['suggested', 'all'] as const).map(value => ({
+  value,
+  label: t(`pickers.cylinder.${value}`),
+}));
+
+/** Suggests the cylinders that pass `filter`. Any other can be found too, which the caller then judges. */
 export function CylinderPicker({
   filter,
   close,
 }: SheetProps<CylinderView> & { filter: CylinderFilter }) {
   const scanCylinder = useScanCylinder();
   const [search, setSearch] = useState('');
+  const [scope, setScope] = useState<'suggested' | 'all'>('suggested');
+  const isNarrowed = scope === 'suggested' && search === '';
 
   async function scan() {
     const cylinder = await scanCylinder();
@@ -37,7 +45,17 @@ export function CylinderPicker({
           />
         ),
       }}
-      query={useCylindersInfiniteQuery({ sort: 'recent', ...filter, search })}
+      query={useCylindersInfiniteQuery({ sort: 'recent', ...(isNarrowed && filter), search })}
+      header={
+        search === '' && (
+          <Segmented
+            label={t('pickers.cylinder.scope')}
+            options={SCOPES}
+            value={scope}
+            onChange={setScope}
+          />
+        )
+      }
       renderRow={cylinder => <CylinderRow cylinder={cylinder} onPress={() => close(cylinder)} />}
       none={{
         icon: 'propane-tank-outline',

@@ -1,3 +1,4 @@
 import type { Screens } from '../../routes';
+import { OrderFormScreen } from './OrderFormScreen';
 
-export const orderFormScreens = {} satisfies Screens;
+export const orderFormScreens = { OrderForm: OrderFormScreen } satisfies Screens;

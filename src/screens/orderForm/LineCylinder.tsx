@@ -1,0 +1,132 @@
+import { useFormContext } from 'react-hook-form';
+import { StyleSheet, View } from 'react-native';
+import { GlyphButton } from '../../components/buttons/GlyphButton';
+import { TextButton } from '../../components/buttons/TextButton';
+import { SwitchField } from '../../components/forms/SwitchField';
+import { Row } from '../../components/lists/Row';
+import { Notice } from '../../components/Notice';
+import { CylinderPicture } from '../../components/records/CylinderRow';
+import { isOnHand } from '../../domain/fill';
+import type { CylinderState } from '../../domain/ledger/types';
+import { MIXED_ID } from '../../domain/refrigerants';
+import { t } from '../../i18n';
+import { dotted } from '../../i18n/words';
+import type { OrderText } from '../../services/orderDraft';
+import { RefusalNotice } from './RefusalNotice';
+import type { LineProps } from './useLines';
+
+interface LineCylinderProps extends LineProps {
+  onPick: () => unknown;
+  onScan: () => unknown;
+}
+
+function levelWords({ status, netLb, limitLb }: CylinderState, isFilling: boolean) {
+  if (!isOnHand(status)) return t(`journal.status.${status}`);
+  return isFilling
+    ? t('orderForm.line.room', { lb: Math.max(limitLb - netLb, 0) })
+    : t('orderForm.line.left', { lb: netLb });
+}
+
+/** The ways out when the gas being recovered is not the cylinder's. */
+function OtherGasWays({ text, outlook, cylinder, edit, onPick }: LineCylinderProps) {
+  const { book, refusal } = outlook;
+  if (text.kind !== 'recover' || refusal?.code !== 'wrongGas') return null;
+  const isEmpty = book?.status === 'empty';
+
+  function logAsMixed() {
+    edit({ asMixed: true });
+    if (!isEmpty && book?.refrigerantId !== MIXED_ID) onPick();
+  }
+
+  return (
+    <>
+      {isEmpty && (
+        <TextButton
+          title={t('orderForm.way.switchGas', {
+            tag: cylinder.tag,
+            gas: String(refusal.values.gas),
+          })}
+          onPress={() => edit({ switchGas: true })}
+        />
+      )}
+      {!text.asMixed && <TextButton title={t('orderForm.way.asMixed')} onPress={logAsMixed} />}
+    </>
+  );
+}
+
+/** The line's cylinder, and all that must be known of it before the valve is opened. */
+export function LineCylinder(props: LineCylinderProps) {
+  const { index, text, outlook, cylinder, edit, onPick, onScan } = props;
+  const { control } = useFormContext<OrderText>();
+  const { refusal, isUnfit, switchedTo } = outlook;
+  const { tag, type, dotExpiry } = cylinder;
+  const state = outlook.book ?? cylinder;
+  const isRecovery = text.kind === 'recover';
+  const undo = (edits: Parameters<typeof edit>[0]) => (
+    <TextButton title={t('orderForm.way.undo')} onPress={() => edit(edits)} />
+  );
+
+  return (
+    <>
+      <View style={styles.line}>
+        <View style={styles.cylinder}>
+          <Row
+            leading={<CylinderPicture cylinder={{ ...state, type }} />}
+            title={tag}
+            detail={dotted(
+              state.refrigerantCode,
+              levelWords(state, isRecovery && type === 'recovery'),
+            )}
+            chevron={false}
+            onPress={onPick}
+          />
+        </View>
+        <GlyphButton
+          icon="barcode-scan"
+          edge="end"
+          label={t('orderForm.line.scanAnother')}
+          onPress={onScan}
+        />
+      </View>
+      {text.asMixed && (
+        <Notice text={t('orderForm.notice.asMixed')}>
+          {undo({ asMixed: false, switchGas: false })}
+        </Notice>
+      )}
+      {switchedTo !== null && (
+        <Notice text={t('orderForm.notice.switched', { tag, gas: switchedTo })}>
+          {!text.asMixed && undo({ switchGas: false })}
+        </Notice>
+      )}
+      {isUnfit && refusal && (
+        <RefusalNotice refusal={refusal}>
+          <OtherGasWays {...props} />
+          <TextButton title={t('orderForm.way.another')} onPress={onPick} />
+        </RefusalNotice>
+      )}
+      {!isUnfit && !isRecovery && type === 'recovery' && (
+        <Notice tone="warning" text={t('orderForm.notice.putBack')} />
+      )}
+      {!isUnfit && outlook.isDotExpired && dotExpiry !== null && (
+        <>
+          <Notice tone="danger" text={t('orderForm.notice.dotExpired', { tag, date: dotExpiry })} />
+          <SwitchField
+            control={control}
+            name={`lines.${index}.confirmExpired`}
+            label={t('orderForm.notice.confirmExpired')}
+            hint={t('orderForm.notice.confirmExpiredHint')}
+          />
+        </>
+      )}
+      {!isUnfit && outlook.isBeforeTagging && (
+        <Notice text={t('orderForm.notice.beforeTagging', { tag })} />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  // A row brings its own space above and below, which the card's gaps already give.
+  line: { flexDirection: 'row', alignItems: 'center', gap: 4, marginVertical: -10 },
+  cylinder: { flex: 1 },
+});

@@ -1,0 +1,43 @@
+import { v7 as uuid } from 'uuid';
+import { whenText } from '../../components/forms/WhenFields';
+import type { Day } from '../../domain/calendar';
+import type { LineText, OrderText } from '../../services/orderDraft';
+
+/** What was said of one cylinder, and does not hold for another or for the other kind of line. */
+export const NO_ANSWERS = { switchGas: false, confirmExpired: false, beforeEntryId: null };
+
+export const NO_READINGS = { before: '', beforeSource: 'book', after: '' } as const;
+
+export const newLine = (start: Pick<LineText, 'kind' | 'cylinderId' | 'measureBy'>): LineText => ({
+  ...start,
+  ...NO_ANSWERS,
+  ...NO_READINGS,
+  entryId: uuid(),
+  amount: '',
+  leak: false,
+  disposal: false,
+  asMixed: false,
+});
+
+export const newOrder = (
+  today: Day,
+  start: Pick<OrderText, 'orderId' | 'siteId' | 'equipmentId' | 'technician' | 'lines'>,
+): OrderText => ({ ...start, ...whenText(today), id: uuid(), notes: '', keepOpen: false });
+
+/** The gas may have flowed since, so each Before that was on screen is held against a changed book. */
+export const resumed = (draft: OrderText): OrderText => ({
+  ...draft,
+  lines: draft.lines.map(line =>
+    line.measureBy === 'scale' && line.beforeSource === 'book' && line.before !== ''
+      ? { ...line, beforeSource: 'seen' }
+      : line,
+  ),
+});
+
+/** Whether there is anything that a person would be sorry to lose. */
+export const holdsWork = ({ siteId, notes, lines }: OrderText) =>
+  notes.trim() !== '' ||
+  lines.some(
+    ({ cylinderId, beforeSource, after, amount }) =>
+      cylinderId !== null && (siteId !== '' || beforeSource === 'typed' || after + amount !== ''),
+  );

@@ -1,0 +1,58 @@
+import { skipToken } from '@reduxjs/toolkit/query/react';
+import type { z } from 'zod';
+import { useSubmit } from '../../components/forms/useSubmit';
+import type { Form } from '../../components/forms/useZodForm';
+import { showToast } from '../../components/toast';
+import { t } from '../../i18n';
+import { useAppNavigation } from '../../routes';
+import type { OrderText } from '../../services/orderDraft';
+import { useContinuedOrderQuery, useFinishOrderDraftMutation } from '../../store/orderForm';
+import type { orderRule } from './orderRules';
+import { holdsWork } from './orderText';
+
+type OrderForm = Form<OrderText, z.output<ReturnType<typeof orderRule>>>;
+
+/** Goes back to the site if the order began there, and otherwise puts the site in the form's place. */
+function useReturnToSite() {
+  const navigation = useAppNavigation();
+  return (siteId: string) => {
+    const stepsBack = [...navigation.getState().routes]
+      .reverse()
+      .findIndex(
+        ({ name, params = {} }) =>
+          name === 'Site' && 'siteId' in params && params.siteId === siteId,
+      );
+    if (stepsBack > 0) navigation.pop(stepsBack);
+    else navigation.replace('Site', { siteId });
+  };
+}
+
+export function useOrderSave(form: OrderForm, text: OrderText) {
+  const returnToSite = useReturnToSite();
+  const [finish] = useFinishOrderDraftMutation();
+  const continued = useContinuedOrderQuery(text.orderId ?? skipToken).data;
+  // Another phone may close the order meanwhile, and the gas has flowed all the same.
+  const isNoLongerOpen = !!continued && continued.status !== 'open';
+  const onlyCloses =
+    !!continued && !isNoLongerOpen && !text.keepOpen && text.lines.every(line => !line.cylinderId);
+
+  const submission = useSubmit(form, async order => {
+    await finish({ ...order, orderId: isNoLongerOpen ? null : order.orderId }).unwrap();
+    const done = onlyCloses ? 'closed' : order.keepOpen ? 'savedOpen' : 'saved';
+    showToast('done', t(`orderForm.${done}`));
+    returnToSite(order.siteId);
+  });
+
+  function problem() {
+    const { refusal } = submission;
+    if (refusal?.code === 'orderIsEmpty') return t('orderForm.needsLine');
+    // A line shows its own refusal, with the ways out.
+    return refusal?.field?.startsWith('lines.') ? null : submission.problem;
+  }
+
+  return {
+    submission: { ...submission, isDirty: holdsWork(text), problem: problem() },
+    isNoLongerOpen: isNoLongerOpen && !submission.isSaving,
+    onlyCloses,
+  };
+}
