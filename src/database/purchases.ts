@@ -7,13 +7,13 @@ import type { Db } from './connection';
 import { readPage, type Page } from './fragments';
 
 /** A purchase is what came from one supplier on one day under one invoice. */
-export interface PurchaseKey {
+export type PurchaseKey = {
   supplierId: string;
   date: Day;
   reference: string | null;
   /** The cylinders were tagged with this supplier's name, not received from it. */
   isOpening: boolean;
-}
+};
 
 interface Totals {
   cylinders: number;

@@ -43,10 +43,10 @@ export const readSupplierAccount = (db: Db, id: string) =>
   db.get<SupplierAccount>(sql`${ACCOUNTS} WHERE id = ${id}`);
 
 /** A supplier's open rentals, or the owned cylinders on which it holds a deposit. */
-export interface OutstandingFilter {
+export type OutstandingFilter = {
   supplierId: string;
   ownership: Ownership;
-}
+};
 
 /** The soonest due first. */
 export const listOutstanding = (db: Db, { supplierId, ownership }: OutstandingFilter, offset = 0) =>

@@ -18,13 +18,13 @@ import {
   type TypedLine,
 } from './typedDelivery';
 
-export const TOO_MANY_LINES = t('refusals.tooManyLines', { most: MAX_DELIVERY_LINES });
+export const TOO_MANY_LINES = t('refusals.tooManyLines', { most: String(MAX_DELIVERY_LINES) });
 const NO_LINE = -1;
 
 /** Why a tag cannot join the delivery, if it cannot. */
 function objectionTo(tag: string, holder: CylinderView | null, lines: TypedLine[]) {
   const twin = lines.findIndex(line => tagKey(line.tag) === tagKey(tag));
-  if (twin >= 0) return t('refusals.tagRepeated', { tag, line: twin + 1 });
+  if (twin >= 0) return t('refusals.tagRepeated', { tag, line: String(twin + 1) });
   if (holder && !canComeBack(holder))
     return t(holder.deleted ? 'refusals.tagOnDeleted' : 'intake.scan.taken', { tag: holder.tag });
   return lines.length >= MAX_DELIVERY_LINES ? TOO_MANY_LINES : null;
