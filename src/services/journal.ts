@@ -21,8 +21,8 @@ export async function openJournal(
   platform: Pick<Platform, 'openSqlite' | 'storage' | 'clock'>,
 ): Promise<Journal> {
   const { storage, clock } = platform;
-  const preferences = await readPreferences(storage);
   const database = await openDatabase(await platform.openSqlite());
+  const preferences = await readPreferences(storage);
   return {
     database,
     storage,

@@ -15,6 +15,7 @@ import { useAppNavigation } from '../../routes';
 import { useOverviewQuery } from '../../store/home';
 import { useCompanyNameQuery } from '../../store/settings';
 import { OpenOrdersSection } from '../orders/OpenOrdersSection';
+import { ResumeOrder } from '../orderForm/ResumeOrder';
 import { SyncStatusButton } from '../sync/SyncStatusButton';
 import { AlertsSection } from './AlertsSection';
 import { FirstSteps } from './FirstSteps';
@@ -74,6 +75,7 @@ export function HomeScreen() {
       <Loaded query={useOverviewQuery()}>
         {overview => (
           <ScrollBody>
+            <ResumeOrder />
             {overview.hasCylinders && <StatStrip stats={statsOf(overview)} />}
             <FirstSteps {...overview} />
             {overview.hasCylinders && <AlertsSection />}

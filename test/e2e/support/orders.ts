@@ -1,3 +1,4 @@
+import { saveForm } from './intake';
 import { expect, type Phone } from './phone';
 
 export interface LineSteps {
@@ -88,10 +89,7 @@ export async function fillOrder(phone: Phone, kind: Kind, steps: OrderSteps) {
 }
 
 /** Ends on the site's screen. */
-export async function saveOrder(phone: Phone) {
-  await phone.press('Save order');
-  await expect(phone.page.getByText('Save order')).toHaveCount(0);
-}
+export const saveOrder = (phone: Phone) => saveForm(phone, 'Save order');
 
 const log = (kind: Kind) => async (phone: Phone, steps: OrderSteps) => {
   await fillOrder(phone, kind, steps);
