@@ -50,6 +50,7 @@ const records = [
   'CREATE INDEX transactionsByOrder ON transactions (serviceOrderId) WHERE serviceOrderId IS NOT NULL',
   'CREATE INDEX transactionsBySite ON transactions (siteId) WHERE siteId IS NOT NULL',
   'CREATE INDEX transactionsBySupplier ON transactions (supplierId, date) WHERE supplierId IS NOT NULL',
+  'CREATE INDEX transactionsByRecipient ON transactions (recipient) WHERE recipient IS NOT NULL',
 
   `CREATE TABLE settings (id TEXT PRIMARY KEY, value TEXT, ${SYNCED})`,
 ];
