@@ -78,7 +78,8 @@ const styles = StyleSheet.create({
   },
   notice: { gap: 10 },
   body: { flex: 1 },
-  ways: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 20 },
+  // The buttons' touch areas take the place of the band's padding below them.
+  ways: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 20, minHeight: 12, marginBottom: -12 },
   result: {
     flexWrap: 'wrap',
     alignItems: 'center',

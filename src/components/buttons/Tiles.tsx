@@ -1,5 +1,5 @@
 import { useWindowDimensions, View } from 'react-native';
-import { RADIUS, themedStyles } from '../../theme';
+import { RADIUS, themedStyles, TOUCH_TARGET } from '../../theme';
 import { Icon, type IconName } from '../Icon';
 import { Text } from '../Text';
 import { Touchable, type PressProps } from './Touchable';
@@ -7,6 +7,8 @@ import { Touchable, type PressProps } from './Touchable';
 export interface Tile extends PressProps {
   title: string;
   icon: IconName;
+  /** Takes a low row of its own, for a last action that is seldom used. */
+  slim?: boolean;
 }
 
 const LARGE_TEXT = 1.3;
@@ -17,7 +19,7 @@ export function Tiles({ tiles }: { tiles: Tile[] }) {
   const { fontScale } = useWindowDimensions();
   return (
     <View style={styles.grid}>
-      {tiles.map(({ title, icon, ...press }) => (
+      {tiles.map(({ title, icon, slim, ...press }) => (
         <Touchable
           key={title}
           {...press}
@@ -25,6 +27,7 @@ export function Tiles({ tiles }: { tiles: Tile[] }) {
           style={[
             styles.tile,
             fontScale > LARGE_TEXT && styles.wide,
+            slim && styles.slim,
             !!press.unavailable && styles.dimmed,
           ]}
         >
@@ -57,6 +60,7 @@ const useStyles = themedStyles(colors => ({
     backgroundColor: colors.surface,
   },
   wide: { flexBasis: '45%' },
+  slim: { flexDirection: 'row', flexBasis: '100%', gap: 6, minHeight: TOUCH_TARGET },
   dimmed: { backgroundColor: colors.background, borderStyle: 'dashed' },
   faded: { opacity: 0.5 },
 }));

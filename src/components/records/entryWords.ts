@@ -1,6 +1,7 @@
 import type { EntryView } from '../../database/entries';
 import { actionOf, type Action } from '../../domain/ledger/entries';
 import { HEADING_SIGNS } from '../../domain/ledger/types';
+import type { LocationType } from '../../domain/records';
 import { formatWeight, type Weight } from '../../domain/weight';
 import { t } from '../../i18n';
 import { locationName } from '../../i18n/words';
@@ -23,6 +24,14 @@ export const ACTION_LOOKS: Record<ShownAction, { icon: IconName; sign: number }>
   return: { icon: 'keyboard-return', sign: -1 },
   reclaim: { icon: 'recycle', sign: -1 },
   delete: { icon: 'trash-can-outline', sign: -1 },
+};
+
+export const LOCATION_ICONS: Record<LocationType, IconName> = {
+  shop: 'warehouse',
+  truck: 'truck-outline',
+  site: 'office-building-outline',
+  supplier: 'store-outline',
+  reclaimer: 'recycle',
 };
 
 export const shownActionOf = (entry: EntryView): ShownAction =>
