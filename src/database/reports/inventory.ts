@@ -1,6 +1,5 @@
 import sql from 'sql-template-tag';
 import type { Day, Month } from '../../domain/calendar';
-import { fillLimit, type CylinderSize } from '../../domain/fill';
 import type { Location } from '../../domain/ledger/types';
 import { ON_HAND_STATUSES, type CylinderStatus, type Entry } from '../../domain/records';
 import type { Weight } from '../../domain/weight';
@@ -9,15 +8,11 @@ import type { Db } from '../connection';
 import { valuesOf } from '../fragments';
 import { readRefrigerantsById } from '../refrigerants';
 import { gasColumns, type NamedGas } from './columns';
-import { closingDay, entriesIn, staysAtEndOf, totalsOf, type ReportPeriod } from './month';
+import { HELD_CYLINDER, heldAtEndOf, type HeldCylinder } from './heldCylinders';
+import { closingDay, entriesIn, totalsOf, type ReportPeriod } from './month';
 
-/** A cylinder as it was at the month's end. */
-export interface HeldCylinder extends NamedGas, CylinderSize, Omit<Location, 'locationSiteId'> {
-  cylinderId: string;
-  tag: string;
+export interface CylinderOnHand extends HeldCylinder, Omit<Location, 'locationSiteId'> {
   status: CylinderStatus;
-  netLb: Weight;
-  limitLb: Weight;
 }
 
 /** An entry that found the book to be off. */
@@ -31,8 +26,7 @@ export interface Gap extends NamedGas, Pick<Entry, 'kind' | 'subkind' | 'technic
 const BALANCE_LINES = Object.keys(EMPTY_BALANCE) as (keyof Balance)[];
 
 const onHandAtEndOf = (month: Month) => sql`
-  ${staysAtEndOf(month)} JOIN cylinders c ON c.id = l.cylinderId
-  LEFT JOIN sites ON sites.id = l.locationSiteId
+  ${heldAtEndOf(month)} LEFT JOIN sites ON sites.id = l.locationSiteId
   WHERE l.status IN ${valuesOf(ON_HAND_STATUSES)}`;
 
 export const readClosingStock = (db: Db, { month }: ReportPeriod) =>
@@ -57,14 +51,9 @@ export async function readInventory(db: Db, period: ReportPeriod) {
   const { month } = period;
   const refrigerants = await readRefrigerantsById(db);
   const gases = await readClosingStock(db, period);
-  const held = await db.all<Omit<HeldCylinder, 'limitLb'>>(sql`
-    SELECT l.cylinderId, c.tag, c.type, c.capacityLb, c.tareLb, c.waterCapacityLb, l.netLb, l.status,
-      ${gasColumns(sql`l.heldGasId`)}, l.locationType, COALESCE(sites.name, l.locationLabel) AS locationLabel
+  const cylinders = await db.all<CylinderOnHand>(sql`
+    SELECT ${HELD_CYLINDER}, l.status, l.locationType, COALESCE(sites.name, l.locationLabel) AS locationLabel
     FROM ${onHandAtEndOf(month)} ORDER BY refrigerantCode, c.tagKey, c.id`);
-  const cylinders = held.map((cylinder): HeldCylinder => {
-    const gravity = refrigerants.get(cylinder.refrigerantId)?.specificGravity ?? null;
-    return { ...cylinder, limitLb: fillLimit(cylinder, gravity) };
-  });
   const balances = Object.entries(await readBalances(db, month))
     .filter(([, balance]) => BALANCE_LINES.some(line => balance[line] !== 0))
     .map(([refrigerantId, balance]) => ({

@@ -14,16 +14,6 @@ export const closingDay = ({ month, today }: ReportPeriod): Day =>
 export const entriesIn = (month: Month) =>
   sql`(SELECT * FROM ledger WHERE date BETWEEN ${firstDayOf(month)} AND ${lastDayOf(month)}) l`;
 
-/**
- * For each cylinder whose stay was open at a month's end, its last row of `ledger` by then, as `l`.
- * Nearly every entry is older than that, so `+date` has SQLite scan the table instead of the index.
- */
-export const staysAtEndOf = (month: Month) => sql`(
-  SELECT * FROM ledger WHERE entryKey IN (
-    SELECT entryKey FROM effects
-    WHERE (nextDate IS NULL OR nextDate > ${lastDayOf(month)}) AND +date <= ${lastDayOf(month)}
-      AND status NOT IN ('returned', 'retired'))) l`;
-
 /** The sum of each named figure over a report's rows. */
 export function totalsOf<Figure extends string>(
   rows: readonly Record<NoInfer<Figure>, number>[],

@@ -3,8 +3,8 @@ import { daysBetween, type Day } from '../../domain/calendar';
 import type { Cents } from '../../domain/money';
 import type { Cylinder } from '../../domain/records';
 import type { Db } from '../connection';
-import { gasColumns, type NamedGas } from './columns';
-import { closingDay, staysAtEndOf, totalsOf, type ReportPeriod } from './month';
+import { HELD_CYLINDER, heldAtEndOf, type HeldCylinder } from './heldCylinders';
+import { closingDay, totalsOf, type ReportPeriod } from './month';
 
 interface Lender {
   supplierId: string | null;
@@ -12,8 +12,7 @@ interface Lender {
   returnLocation: string | null;
 }
 
-interface Stay extends Lender, NamedGas, Pick<Cylinder, 'tag' | 'depositUsd' | 'rentalDueDate'> {
-  cylinderId: string;
+interface Stay extends Lender, HeldCylinder, Pick<Cylinder, 'depositUsd' | 'rentalDueDate'> {
   heldSince: Day;
 }
 
@@ -35,10 +34,9 @@ const term = (name: keyof Cylinder) => raw(`IIF(ending.id IS NULL, c.${name}, en
 /** Soonest due first. */
 export const listRentedStays = (db: Db, { month }: ReportPeriod) =>
   db.all<Stay>(sql`
-    SELECT l.cylinderId, c.tag, l.heldSince, ${gasColumns(sql`l.heldGasId`)},
-      p.id AS supplierId, p.name AS supplierName, p.returnLocation,
+    SELECT ${HELD_CYLINDER}, l.heldSince, p.id AS supplierId, p.name AS supplierName, p.returnLocation,
       ${term('depositUsd')} AS depositUsd, ${term('rentalDueDate')} AS rentalDueDate
-    FROM ${staysAtEndOf(month)} JOIN cylinders c ON c.id = l.cylinderId
+    FROM ${heldAtEndOf(month)}
     LEFT JOIN transactions ending ON ending.entryKey = IIF(l.nextDate IS NULL, NULL, (
       SELECT entryKey FROM ledger
       WHERE cylinderId = l.cylinderId AND position > l.position AND status IN ('returned', 'retired')

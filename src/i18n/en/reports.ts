@@ -1,6 +1,6 @@
 export const reports = {
   title: 'Reports',
-  footnote: 'Months go by the date of the work. Voided entries are left out.',
+  footnote: 'Voided entries are left out of every report.',
   showFewer: 'Show fewer',
   exportCsv: 'Export CSV',
   exportFailed:
@@ -12,7 +12,7 @@ export const reports = {
   },
   compliance: {
     title: 'Compliance',
-    about: 'Recoveries and gas sent for reclamation',
+    about: 'For an EPA inspection',
     headline: 'recovered',
     noneTitle: 'Nothing recovered or sent',
     noneBody:
@@ -34,7 +34,7 @@ export const reports = {
   },
   usage: {
     title: 'Usage by site',
-    about: 'Where gas went in and came out',
+    about: 'Gas in and gas out',
     headline: 'charged',
     noneTitle: 'No gas moved at any site',
     noneBody:
@@ -50,7 +50,7 @@ export const reports = {
   },
   leaks: {
     title: 'Leak loss',
-    about: 'By site and equipment, worst first',
+    about: 'By site and equipment',
     headline: 'leaked',
     noneTitle: 'No leaks logged',
     noneBody: 'No charge in {{month, month}} was marked as a leak.',
@@ -67,7 +67,7 @@ export const reports = {
   },
   inventory: {
     title: 'Inventory on hand',
-    about: 'Stock, recovered gas and the month’s balance',
+    about: 'By gas and cylinder',
     headline: 'in stock',
     noneTitle: 'Nothing on hand',
     noneBody:
@@ -87,25 +87,25 @@ export const reports = {
   },
   revenue: {
     title: 'Revenue per lb',
-    about: 'Sales, cost and margin by refrigerant',
+    about: 'Sales less cost',
     headline: 'margin per lb',
     nothingSold: 'Nothing sold',
     noneTitle: 'Nothing sold',
     noneBody:
       'No charge is dated in {{month, month}}. Each one earns its refrigerant’s price per lb.',
-    lbSold: 'lb sold',
+    marginOn: 'Margin per lb on {{soldLb, lb}} sold',
     revenueUsd: 'Revenue',
     costUsd: 'Cost',
     marginUsd: 'Margin',
     byGas: 'By refrigerant',
     sold: '{{soldLb, lb}} sold',
     unpriced: 'The totals need a price and a cost per lb for every refrigerant sold.',
-    setPrice: 'Set {{gas}}',
+    setPrice: 'Price {{gas}}',
     putBack: '{{putBackLb, lb}} of recovered gas was put back. It earns and costs nothing.',
   },
   rentals: {
     title: 'Open rentals',
-    about: 'What goes back, where and when',
+    about: 'Due dates and deposits',
     headline: 'open',
     noneTitle: 'No open rentals',
     noneBody: 'There is no rented cylinder left to return for {{month, month}}.',

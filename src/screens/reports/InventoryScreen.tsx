@@ -1,15 +1,17 @@
 import { useState } from 'react';
+import { Badge } from '../../components/Badge';
+import { Wrap } from '../../components/layout';
 import { Row } from '../../components/lists/Row';
 import { Pounds } from '../../components/Pounds';
 import { BalanceTable } from '../../components/records/BalanceTable';
-import { CylinderPicture, StatusBadge } from '../../components/records/CylinderRow';
+import { StatusBadge } from '../../components/records/CylinderRow';
 import { Section } from '../../components/Section';
 import { useChoose } from '../../components/sheets/OptionSheet';
 import { StatStrip } from '../../components/StatStrip';
-import type { Gap, HeldCylinder, InventoryReport } from '../../database/reports/inventory';
+import type { CylinderOnHand, Gap, InventoryReport } from '../../database/reports/inventory';
 import { formatDayInYear } from '../../domain/calendar';
 import { actionOf } from '../../domain/ledger/entries';
-import { formatWeight } from '../../domain/weight';
+import { formatWeight, formatWeightChange } from '../../domain/weight';
 import { t } from '../../i18n';
 import { dotted, locationName } from '../../i18n/words';
 import { useAppNavigation } from '../../routes';
@@ -17,6 +19,7 @@ import { useReportPeriod } from '../../store/reportMonth';
 import { useInventoryReportQuery } from '../../store/reports';
 import { GasBars, scaleOf } from './charts';
 import { formatCount, Note } from './figures';
+import { HeldCylinderRow } from './HeldCylinderRow';
 import { ReportBody, rowsOf } from './ReportBody';
 import { ReportFrame } from './ReportFrame';
 
@@ -40,7 +43,7 @@ function Inventory({ asOf, gases, cylinders, gaps, balances, balance, totals }: 
   const cylinderRows = (isRecovery: boolean) =>
     rowsOf(
       cylinders.filter(({ type }) => (type === 'recovery') === isRecovery),
-      cylinder => <HeldCylinderRow {...cylinder} />,
+      cylinder => <OnHandRow {...cylinder} />,
     );
   return (
     <ReportBody
@@ -57,7 +60,15 @@ function Inventory({ asOf, gases, cylinders, gaps, balances, balance, totals }: 
           { value: formatCount(count), label: t('reports.inventory.cylinderCount', { count }) },
         ]}
       />
-      <Note>{t('reports.inventory.asOf', { asOf })}</Note>
+      <Wrap>
+        <Note>{t('reports.inventory.asOf', { asOf })}</Note>
+        {balance.unaccounted !== 0 && (
+          <Badge
+            tone="danger"
+            label={t('journal.unaccounted', { change: formatWeightChange(balance.unaccounted) })}
+          />
+        )}
+      </Wrap>
       <GasBars
         title={t('reports.inventory.stock')}
         gases={gases}
@@ -122,12 +133,10 @@ function GapRow(gap: Gap) {
   );
 }
 
-function HeldCylinderRow(cylinder: HeldCylinder) {
-  const navigation = useAppNavigation();
+function OnHandRow(cylinder: CylinderOnHand) {
   return (
-    <Row
-      leading={<CylinderPicture cylinder={cylinder} />}
-      title={cylinder.tag}
+    <HeldCylinderRow
+      cylinder={cylinder}
       detail={dotted(cylinder.refrigerantCode, locationName(cylinder))}
       trailing={
         <>
@@ -135,7 +144,6 @@ function HeldCylinderRow(cylinder: HeldCylinder) {
           <StatusBadge cylinder={{ ...cylinder, deleted: false }} />
         </>
       }
-      onPress={() => navigation.navigate('Cylinder', { cylinderId: cylinder.cylinderId })}
     />
   );
 }

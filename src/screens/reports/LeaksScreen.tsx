@@ -70,7 +70,7 @@ function SiteLeakRow({ leak, scale }: { leak: SiteLeak; scale: number }) {
       trailing={<Pounds lb={leak.leakedLb} />}
       onPress={() => navigation.navigate('Site', { siteId: leak.siteId })}
     >
-      <LevelBar share={leak.leakedLb / scale} color={colors.warning} />
+      <LevelBar share={leak.leakedLb / scale} color={colors.primary} />
     </Row>
   );
 }

@@ -9,6 +9,7 @@ import { useAppNavigation } from '../../routes';
 import { useReportPeriod } from '../../store/reportMonth';
 import { useRentalReportQuery } from '../../store/reports';
 import { Amount, formatCount, Note } from './figures';
+import { HeldCylinderRow } from './HeldCylinderRow';
 import { ReportBody, rowsOf } from './ReportBody';
 import { ReportFrame } from './ReportFrame';
 
@@ -83,11 +84,10 @@ function LenderRow({
   );
 }
 
-function RentalRow({ cylinderId, rentalDueDate, daysOverdue, depositUsd, ...rental }: OpenRental) {
-  const navigation = useAppNavigation();
+function RentalRow({ rentalDueDate, daysOverdue, depositUsd, ...rental }: OpenRental) {
   return (
-    <Row
-      title={rental.tag}
+    <HeldCylinderRow
+      cylinder={rental}
       badges={
         daysOverdue > 0 && (
           <Badge tone="danger" label={t('reports.rentals.daysOverdue', { count: daysOverdue })} />
@@ -103,7 +103,6 @@ function RentalRow({ cylinderId, rentalDueDate, daysOverdue, depositUsd, ...rent
       trailing={
         depositUsd !== null && <Amount cents={depositUsd} label={t('reports.rentals.deposit')} />
       }
-      onPress={() => navigation.navigate('Cylinder', { cylinderId })}
     />
   );
 }

@@ -14,7 +14,8 @@ import { useExport } from './useExport';
 
 interface ReportFrameProps<Data> {
   report: ReportName;
-  query: QueryState<Data>;
+  /** `currentData` is shown, so that one month's figures never stand under another's name. */
+  query: QueryState<Data> & { currentData?: Data };
   isEmpty: (data: Data) => boolean;
   body: ComponentType<Data>;
 }
@@ -42,7 +43,7 @@ export function ReportFrame<Data extends object>({
       }
     >
       <MonthBar />
-      <Loaded query={query}>
+      <Loaded query={{ ...query, data: query.currentData }}>
         {data =>
           isEmpty(data) ? (
             <ScrollBody>

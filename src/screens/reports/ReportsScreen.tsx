@@ -1,6 +1,7 @@
 import { IconDisc } from '../../components/Icon';
+import { Card } from '../../components/layout';
 import { Loaded } from '../../components/lists/Loaded';
-import { Row, Rows } from '../../components/lists/Row';
+import { Row } from '../../components/lists/Row';
 import { Pounds } from '../../components/Pounds';
 import { Screen } from '../../components/Screen';
 import { ScrollBody } from '../../components/ScrollBody';
@@ -32,18 +33,18 @@ export function ReportsScreen() {
       <Loaded query={query}>
         {headlines => (
           <ScrollBody>
-            <Rows>
-              {NAMES.map(report => (
+            {NAMES.map(report => (
+              <Card key={report} flush>
                 <Row
-                  key={report}
                   leading={<IconDisc name={REPORTS[report].icon} />}
                   title={t(`reports.${report}.title`)}
                   detail={t(`reports.${report}.about`)}
                   trailing={<Headline report={report} headlines={headlines} />}
                   onPress={() => navigation.navigate(REPORTS[report].route)}
                 />
-              ))}
-            </Rows>
+              </Card>
+            ))}
+
             <Note>{t('reports.footnote')}</Note>
           </ScrollBody>
         )}

@@ -1,10 +1,13 @@
+import { View } from 'react-native';
 import { TextButton } from '../../components/buttons/TextButton';
+import { Card } from '../../components/layout';
 import { Row } from '../../components/lists/Row';
 import { Notice } from '../../components/Notice';
-import { StatStrip, type Stat } from '../../components/StatStrip';
+import { StatStrip } from '../../components/StatStrip';
+import { Text } from '../../components/Text';
 import type { GasRevenue, RevenueReport } from '../../database/reports/revenue';
-import { formatMoney, type Cents } from '../../domain/money';
-import { formatWeight } from '../../domain/weight';
+import type { Earnings } from '../../domain/earnings';
+import { formatDollars, formatMoney, type Cents } from '../../domain/money';
 import { t } from '../../i18n';
 import { dotted } from '../../i18n/words';
 import { useAppNavigation } from '../../routes';
@@ -12,11 +15,20 @@ import { useReportPeriod } from '../../store/reportMonth';
 import { useRevenueReportQuery } from '../../store/reports';
 import { gasColor } from '../../theme';
 import { Gauges, scaleOf } from './charts';
-import { MarginPerLb, Note, whyNoMargin } from './figures';
+import { inkOf, MarginPerLb, Note, whyNoMargin } from './figures';
 import { ReportBody, rowsOf } from './ReportBody';
 import { ReportFrame } from './ReportFrame';
 
 const AMOUNTS = ['revenueUsd', 'costUsd', 'marginUsd'] as const;
+// Three larger amounts do not fit across a narrow phone with their cents.
+const MOST_WITH_CENTS: Cents = 9_999_99;
+
+function amountText(cents: Cents | null, largest: Cents): string {
+  if (cents === null) return t('common.noPrice');
+  return largest > MOST_WITH_CENTS ? formatDollars(cents) : formatMoney(cents);
+}
+
+const largestOf = ({ revenueUsd, costUsd }: Earnings) => Math.max(revenueUsd ?? 0, costUsd ?? 0);
 
 export function RevenueScreen() {
   const query = useRevenueReportQuery(useReportPeriod());
@@ -30,18 +42,9 @@ export function RevenueScreen() {
   );
 }
 
-const moneyStat = (
-  label: string,
-  cents: Cents | null,
-  unknown: string = t('common.noPrice'),
-): Stat =>
-  cents === null
-    ? { label, value: unknown, color: 'muted' }
-    : { label, value: formatMoney(cents), color: cents < 0 ? 'danger' : 'text' };
-
 function Revenue({ gases, totals }: RevenueReport) {
-  const { soldLb, putBackLb } = totals;
-  const scale = scaleOf(gases, gas => Math.max(gas.revenueUsd ?? 0, gas.costUsd ?? 0));
+  const { putBackLb } = totals;
+  const scale = scaleOf(gases, largestOf);
   return (
     <ReportBody
       groups={[
@@ -51,18 +54,36 @@ function Revenue({ gases, totals }: RevenueReport) {
         },
       ]}
     >
+      <MarginCard {...totals} />
       <StatStrip
-        stats={[
-          moneyStat(t('reports.revenue.headline'), totals.marginPerLb, whyNoMargin(soldLb)),
-          { value: formatWeight(soldLb), label: t('reports.revenue.lbSold') },
-        ]}
-      />
-      <StatStrip
-        stats={AMOUNTS.map(name => moneyStat(t(`reports.revenue.${name}`), totals[name]))}
+        stats={AMOUNTS.map(name => ({
+          label: t(`reports.revenue.${name}`),
+          value: amountText(totals[name], largestOf(totals)),
+          color: inkOf(totals[name]),
+        }))}
       />
       <MissingPrices gases={gases.filter(gas => gas.marginUsd === null)} />
       {putBackLb > 0 && <Note>{t('reports.revenue.putBack', { putBackLb })}</Note>}
     </ReportBody>
+  );
+}
+
+function MarginCard({ soldLb, marginPerLb }: Earnings) {
+  return (
+    <Card>
+      <View accessible>
+        <Text
+          variant={marginPerLb === null ? 'title' : 'hero'}
+          color={inkOf(marginPerLb)}
+          align="center"
+        >
+          {marginPerLb === null ? whyNoMargin(soldLb) : formatMoney(marginPerLb)}
+        </Text>
+        <Text color="muted" align="center">
+          {t('reports.revenue.marginOn', { soldLb })}
+        </Text>
+      </View>
+    </Card>
   );
 }
 
@@ -102,7 +123,7 @@ function GasRevenueRow({ gas, scale }: { gas: GasRevenue; scale: number }) {
           gauges={AMOUNTS.map(name => ({
             label: t(`reports.revenue.${name}`),
             amount: gas[name],
-            text: gas[name] === null ? t('common.noPrice') : formatMoney(gas[name]),
+            text: amountText(gas[name], scale),
             color: gasColor(refrigerantId),
           }))}
         />

@@ -68,7 +68,7 @@ function SiteUsageRow({ site, scale }: { site: SiteUsage; scale: number }) {
         gauges={[
           gauge(t('journal.balance.charged'), site.chargedLb, colors.primary),
           gauge(t('journal.balance.recovered'), site.recoveredLb, colors.success),
-          gauge(t('reports.usage.leaked'), site.leakedLb, colors.warning),
+          gauge(t('reports.usage.leaked'), site.leakedLb, colors.danger),
         ]}
       />
     </Row>

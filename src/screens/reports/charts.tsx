@@ -8,6 +8,7 @@ import type { NamedGas } from '../../database/reports/columns';
 import type { Weight } from '../../domain/weight';
 import { useAppNavigation } from '../../routes';
 import { gasColor, TOUCH_TARGET } from '../../theme';
+import { inkOf } from './figures';
 
 /** What a full bar stands for. Never zero, so that it can be divided by. */
 export const scaleOf = <Item,>(items: readonly Item[], sizeOf: (item: Item) => number) =>
@@ -69,7 +70,7 @@ export function Gauges({ gauges, scale }: { gauges: Gauge[]; scale: number }) {
           </Text>
           <Text
             variant={amount === null ? 'note' : 'smallFigure'}
-            color={!amount ? 'muted' : amount < 0 ? 'danger' : 'text'}
+            color={inkOf(amount)}
             maxFontSizeMultiplier={1.3}
             style={styles.reading}
           >

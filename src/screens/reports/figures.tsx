@@ -2,9 +2,14 @@ import { Text } from '../../components/Text';
 import { groupThousands } from '../../domain/decimal';
 import type { Earnings } from '../../domain/earnings';
 import { formatMoney, type Cents } from '../../domain/money';
+import type { Weight } from '../../domain/weight';
 import { t } from '../../i18n';
 
 export const formatCount = (count: number) => groupThousands(String(count));
+
+/** Red below zero, and quiet for zero or an unknown amount. */
+export const inkOf = (amount: number | null) =>
+  !amount ? 'muted' : amount < 0 ? 'danger' : 'text';
 
 export function Note({ children }: { children: string }) {
   return (
@@ -18,7 +23,7 @@ export function Note({ children }: { children: string }) {
 export function Amount({ cents, label }: { cents: Cents; label: string }) {
   return (
     <>
-      <Text variant="figure" color={cents < 0 ? 'danger' : 'text'}>
+      <Text variant="figure" color={inkOf(cents)}>
         {formatMoney(cents)}
       </Text>
       <Note>{label}</Note>
@@ -31,5 +36,5 @@ export function MarginPerLb({ soldLb, marginPerLb }: Pick<Earnings, 'soldLb' | '
   return <Amount cents={marginPerLb} label={t('reports.revenue.headline')} />;
 }
 
-export const whyNoMargin = (soldLb: number) =>
+export const whyNoMargin = (soldLb: Weight) =>
   t(soldLb === 0 ? 'reports.revenue.nothingSold' : 'common.noPrice');
