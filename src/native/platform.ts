@@ -1,8 +1,6 @@
 import { createAsyncStorage } from '@react-native-async-storage/async-storage';
 import { Linking } from 'react-native';
-import { syncServer } from '../../app.json';
 import type { Platform } from '../platform';
-import { httpSyncClient } from '../sync/httpClient';
 import { onBackButton } from './backButton';
 import { Viewfinder } from './camera/Viewfinder';
 import { DatePicker } from './DatePicker';
@@ -20,6 +18,5 @@ export const phonePlatform: Platform = {
   network,
   onBackButton,
   clock: Date,
-  sync: { serverAddress: syncServer || null, connect: httpSyncClient },
   sync,
 };
