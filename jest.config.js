@@ -9,6 +9,9 @@ const phone = os => ({
   preset: '@react-native/jest-preset',
   haste: { defaultPlatform: os, platforms: ['android', 'ios', 'native'] },
   roots: ['<rootDir>/test/native/both', `<rootDir>/test/native/${os}`],
+  // The preset's own environment, with a time zone that a test can set.
+  testEnvironment: './test/support/zoneEnvironment.ts',
+  testEnvironmentOptions: { customExportConditions: ['require', 'react-native'] },
   setupFiles: ['react-native-gesture-handler/jestSetup'],
   transformIgnorePatterns,
 });

@@ -1,5 +1,6 @@
 import { renderAsync } from '@testing-library/react-native';
 import { NativeModules } from 'react-native';
+import { inTimeZone, ZONES } from '../../support/timeZone';
 
 const dialog = { open: jest.fn(), dismiss: jest.fn() };
 for (const name of ['Date', 'Time', 'MaterialDate', 'MaterialTime'])
@@ -19,6 +20,9 @@ const local = (time: string) => new Date(time).getTime();
 
 beforeEach(() => jest.clearAllMocks());
 
+describe.each(ZONES)('in %s', zone => {
+inTimeZone(zone);
+
 test('the dialog opens once on the local day, and closes with its field', async () => {
   dialog.open.mockReturnValue(new Promise(() => {}));
   const { rerenderAsync, unmountAsync } = await renderAsync(picker());
@@ -37,6 +41,8 @@ test.each(['00:00', '23:59'])('a pick at %s is that local day', async time => {
   await renderAsync(picker());
   expect(onPick.mock.calls).toEqual([['2027-03-14']]);
   expect(onCancel).not.toHaveBeenCalled();
+});
+
 });
 
 test.each([

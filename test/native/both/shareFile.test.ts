@@ -1,24 +1,36 @@
-import { writeFile } from '@dr.pogodin/react-native-fs';
+import { appendFile } from '@dr.pogodin/react-native-fs';
 import { NativeModules } from 'react-native';
+
+const mockFiles: Record<string, string> = {};
 
 jest.mock('@dr.pogodin/react-native-fs', () => ({
   CachesDirectoryPath: '/app data/cache',
-  writeFile: jest.fn(),
+  writeFile: async (path: string, text: string) => (mockFiles[path] = text),
+  appendFile: jest.fn(async (path: string, text: string) => (mockFiles[path] += text)),
 }));
 
 const sheet = jest.fn();
 NativeModules.RNShare = { open: sheet, isBase64File: async () => false, getConstants: () => ({}) };
 const { shareFile } = jest.requireActual('../../../src/native/shareFile');
 
-const REPORT = { name: 'Café #2.csv', mimeType: 'text/csv', text: '\ufeffSite\r\nCafé\r\n' };
+const REPORT = {
+  name: 'Café #2.csv',
+  mimeType: 'text/csv',
+  async write(append: (text: string) => Promise<void>) {
+    await append('\ufeffSite\r\n');
+    await append('Café\r\n');
+  },
+};
 
 beforeEach(() => sheet.mockReset());
 
-test('a report is written to the cache as UTF-8 and offered by its address', async () => {
+test('a report replaces the last one in the cache, as UTF-8, and is offered by its address', async () => {
   sheet.mockResolvedValue({ success: true });
   await shareFile(REPORT);
+  await shareFile(REPORT);
 
-  expect(writeFile).toHaveBeenCalledWith('/app data/cache/Café #2.csv', REPORT.text, 'utf8');
+  expect(mockFiles).toEqual({ '/app data/cache/Café #2.csv': '\ufeffSite\r\nCafé\r\n' });
+  expect(jest.mocked(appendFile).mock.lastCall?.[2]).toBe('utf8');
   const [{ url, urls = [url], type }] = sheet.mock.lastCall;
   expect(urls).toEqual(['file:///app%20data/cache/Caf%C3%A9%20%232.csv']);
   expect(type).toBe('text/csv');
@@ -35,7 +47,7 @@ test('a share sheet that fails is an error', async () => {
 });
 
 test('a file that could not be written is not offered', async () => {
-  jest.mocked(writeFile).mockRejectedValueOnce(new Error('ENOSPC'));
+  jest.mocked(appendFile).mockRejectedValueOnce(new Error('ENOSPC'));
   await expect(shareFile(REPORT)).rejects.toThrow('ENOSPC');
   expect(sheet).not.toHaveBeenCalled();
 });

@@ -1,6 +1,7 @@
 import { fireEvent, render, screen } from '@testing-library/react-native';
 import { DatePicker } from '../../../src/native/DatePicker';
 import { Appearance } from '../../../src/shell/Appearance';
+import { inTimeZone, ZONES } from '../../support/timeZone';
 
 const [onPick, onCancel] = [jest.fn(), jest.fn()];
 const local = (time: string) => new Date(time).getTime();
@@ -18,6 +19,9 @@ beforeEach(() => {
   );
 });
 
+describe.each(ZONES)('in %s', zone => {
+inTimeZone(zone);
+
 test('the calendar opens on the local day, which can be chosen as it is', () => {
   expect(calendar().props).toMatchObject({
     date: local('2027-03-01T00:00'),
@@ -32,6 +36,8 @@ test.each(['00:00', '23:59'])('turning the year on the way to a day at %s picks 
   turnTo(`2026-03-14T${time}`);
   press('Choose');
   expect(onPick.mock.calls).toEqual([['2026-03-14']]);
+});
+
 });
 
 test('Cancel picks nothing', () => {
