@@ -19,6 +19,7 @@ import {
 
 export function EntryBadges({ entry }: { entry: EntryView }) {
   if (entry.voided) return <Badge tone="neutral" label={t('journal.voided')} />;
+  if (entry.netLb === null) return <Badge tone="neutral" label={t('journal.notCounted')} />;
   return (
     <>
       {entry.leak && <Badge tone="warning" label={t('journal.leak')} />}
@@ -37,7 +38,8 @@ export function EntryBadges({ entry }: { entry: EntryView }) {
 /** One ledger entry: on a cylinder's timeline with its running balance, or in a site's history. */
 export function EntryRow({ entry, seenFrom }: { entry: EntryView; seenFrom: 'cylinder' | 'site' }) {
   const navigation = useAppNavigation();
-  const { voided, netLb } = entry;
+  const { netLb } = entry;
+  const struck = netLb === null;
   const movedLb = movementOf(entry);
   const day = dayName(entry.date, useToday());
   return (
@@ -45,11 +47,11 @@ export function EntryRow({ entry, seenFrom }: { entry: EntryView; seenFrom: 'cyl
       leading={
         <IconDisc
           name={ACTION_LOOKS[shownActionOf(entry)].icon}
-          tone={voided ? 'neutral' : 'info'}
+          tone={struck ? 'neutral' : 'info'}
         />
       }
       title={entryTitle(entry, seenFrom)}
-      struck={voided}
+      struck={struck}
       badges={<EntryBadges entry={entry} />}
       detail={dotted(
         day,
@@ -63,8 +65,8 @@ export function EntryRow({ entry, seenFrom }: { entry: EntryView; seenFrom: 'cyl
             <Pounds
               lb={seenFrom === 'site' ? Math.abs(movedLb) : movedLb}
               signed={seenFrom === 'cylinder'}
-              struck={voided}
-              color={voided ? 'muted' : 'text'}
+              struck={struck}
+              color={struck ? 'muted' : 'text'}
             />
           )}
           {seenFrom === 'cylinder' && netLb !== null && (

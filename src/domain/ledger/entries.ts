@@ -56,6 +56,7 @@ export const FOLDED_FIELDS = [
   'locationLabel',
   'locationSiteId',
   'retireReason',
+  'correctsId',
   'voided',
 ] as const;
 
@@ -75,12 +76,33 @@ const compareText = (a: string, b: string) => (a < b ? -1 : a > b ? 1 : 0);
 export const compareMoments = (a: Moment, b: Moment) =>
   compareText(a.date, b.date) || compareText(a.time, b.time);
 
+const compareWriting = (a: FoldedEntry, b: FoldedEntry) =>
+  compareText(a.createdAt, b.createdAt) || compareText(a.id, b.id);
+
 const compareEntries = (a: FoldedEntry, b: FoldedEntry) =>
   Number(b.subkind === 'opening') - Number(a.subkind === 'opening') ||
   compareMoments(a, b) ||
-  compareText(a.createdAt, b.createdAt) ||
-  compareText(a.id, b.id);
+  compareWriting(a, b);
 
-/** The entries that are not voided, in the ledger's order. */
-export const liveEntries = <E extends FoldedEntry>(entries: readonly E[]) =>
-  entries.filter(entry => !entry.voided).sort(compareEntries);
+/** Two offline phones can each correct the same entry. Only the last correction written counts. */
+function supersededAmong(entries: readonly FoldedEntry[]): Set<string> {
+  const corrections = entries.filter(entry => entry.correctsId !== null).sort(compareWriting);
+  const originals = new Map<string | null, string | null>();
+  const standing = new Map<string | null, string>();
+  const superseded = new Set<string>();
+  for (const { id, correctsId, voided } of corrections) {
+    const original = originals.get(correctsId) ?? correctsId;
+    originals.set(id, original);
+    if (voided) continue;
+    const rival = standing.get(original);
+    if (rival) superseded.add(rival);
+    standing.set(original, id);
+  }
+  return superseded;
+}
+
+/** The entries that count, in the ledger's order. */
+export function liveEntries<E extends FoldedEntry>(entries: readonly E[]): E[] {
+  const superseded = supersededAmong(entries);
+  return entries.filter(({ id, voided }) => !voided && !superseded.has(id)).sort(compareEntries);
+}

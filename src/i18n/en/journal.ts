@@ -75,6 +75,7 @@ export const journal = {
   leak: 'Leak',
   disposal: 'Disposal',
   voided: 'Void',
+  notCounted: 'Not counted',
   corrected: 'Correction',
   deleted: 'Deleted',
   restored: 'Cylinder restored',
