@@ -4,6 +4,8 @@ import { searchKey } from '../domain/text';
 import type { Db } from './connection';
 
 const PAGE_SIZE = 30;
+// Each word deepens the statement, and SQLite refuses one that is 1,000 deep.
+const SEARCHED_WORDS = 50;
 // Far below SQLite's limit of 32,766 values in a statement, for the widest table.
 const ROWS_PER_INSERT = 100;
 
@@ -21,7 +23,7 @@ export const valuesOf = (values: readonly (string | number)[]) =>
 
 /** True where every typed word occurs in `keys`, an expression over `searchKey` columns. */
 export function matches(keys: Sql, search = ''): Sql {
-  const words = search.split(/\s+/).map(searchKey).filter(Boolean);
+  const words = search.split(/\s+/).map(searchKey).filter(Boolean).slice(0, SEARCHED_WORDS);
   return allOf(...words.map(word => sql`instr(${keys}, ${word}) > 0`));
 }
 

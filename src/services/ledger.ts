@@ -36,7 +36,9 @@ export class Ledger {
 
   stateAt(moment: Moment, without?: Entry): CylinderState {
     const entries = this.entries.filter(entry => entry.id !== without?.id);
-    return stateAt(fold(this.cylinder, entries, this.gases), moment) ?? refuse('notFound');
+    // Without that entry, a deleted cylinder could pass for a mistake and have no past.
+    const cylinder = { ...this.cylinder, deleted: false };
+    return stateAt(fold(cylinder, entries, this.gases), moment) ?? refuse('notFound');
   }
 
   stepOf(entry: Entry): Step<Entry> {
