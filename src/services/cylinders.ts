@@ -1,5 +1,5 @@
 import { EMPTY_AT } from '../domain/fill';
-import { isLine } from '../domain/ledger/entries';
+import { isLine, liveEntries } from '../domain/ledger/entries';
 import type { When } from '../domain/ledger/timing';
 import type { Cylinder, Entry } from '../domain/records';
 import { tagKey } from '../domain/tags';
@@ -12,7 +12,7 @@ import type { Ledger } from './ledger';
 import { isSameLocation, locate, type Place } from './places';
 import { refuse } from './refusal';
 import { managerService, service } from './service';
-import { settleTerms } from './stays';
+import { arrivalOf, settleTerms } from './stays';
 import { requireFreeTag } from './tags';
 
 export interface CylinderInput extends Omit<Cylinder, 'id' | 'createdAt' | 'deleted'> {
@@ -48,7 +48,8 @@ export const editCylinder = managerService(
   async (change, input: { id: string } & Partial<CylinderInput>) => {
     const { id, refrigerantId, grossLb, place, ...fields } = input;
     const ledger = await change.liveLedger(id);
-    const { tag, type } = ledger.cylinder;
+    const former = ledger.cylinder;
+    const { tag, type } = former;
 
     if (fields.tag !== undefined && tagKey(fields.tag) !== tagKey(tag))
       await requireFreeTag(change, fields.tag, id);
@@ -59,7 +60,8 @@ export const editCylinder = managerService(
       await settleTerms(change, ledger.cylinder, ledger.state().heldSince),
     );
 
-    await editContents(change, ledger, { refrigerantId, grossLb });
+    const contents = await editContents(change, ledger, { refrigerantId, grossLb });
+    await correctReceipts(change, ledger, former, contents);
     if (place && !isSameLocation(await locate(change, place), ledger.state())) {
       await addTransfer(change, ledger, { place });
     }
@@ -69,16 +71,21 @@ export const editCylinder = managerService(
 
 const hasLines = (ledger: Ledger) => ledger.entries.some(entry => isLine(entry) && !entry.voided);
 
-/** A slip made on receiving is corrected at its source; what has changed since is a new entry. */
+/** The latest receipt, and the entries after it. */
+function sinceReceipt(ledger: Ledger): { receipt?: Entry; since: Entry[] } {
+  const entries = liveEntries(ledger.entries);
+  const index = entries.map(entry => entry.kind).lastIndexOf('acquire');
+  return { receipt: entries[index], since: entries.slice(index + 1) };
+}
+
+/** Adds entries for what has changed since the receipt, and gives what was a slip in the receipt. */
 async function editContents(
   change: Change,
   ledger: Ledger,
   { refrigerantId, grossLb }: Partial<Pick<CylinderInput, 'refrigerantId' | 'grossLb'>>,
-): Promise<void> {
+): Promise<Partial<Entry>> {
   const state = ledger.state();
-  const entries = ledger.fold().steps.map(step => step.entry);
-  const arrival = entries.filter(entry => entry.kind === 'acquire').at(-1);
-  const since = arrival ? entries.slice(entries.indexOf(arrival) + 1) : entries;
+  const { since } = sinceReceipt(ledger);
   const mends: Partial<Entry> = {};
 
   if (refrigerantId !== undefined && refrigerantId !== state.refrigerantId) {
@@ -92,9 +99,28 @@ async function editContents(
     if (since.length === 0) Object.assign(mends, reading(ledger, grossLb));
     else addWeighing(change, ledger, { grossLb });
   }
-  if (arrival && Object.keys(mends).length > 0) {
+  return mends;
+}
+
+/** A supplier's purchases are summed from receipts, so the stay's receipt takes an edited cost too. */
+async function correctReceipts(
+  change: Change,
+  ledger: Ledger,
+  former: Cylinder,
+  contents: Partial<Entry>,
+): Promise<void> {
+  const { supplierId, costUsd } = ledger.cylinder;
+  const purchase = {
+    ...(supplierId !== former.supplierId && { supplierId }),
+    ...(costUsd !== former.costUsd && { costUsd }),
+  };
+  // These are one entry, unless the cylinder has been to the reclaimer and back.
+  const [arrival, { receipt }] = [arrivalOf(ledger), sinceReceipt(ledger)];
+  for (const entry of new Set([arrival, receipt])) {
+    const mends = { ...(entry === arrival && purchase), ...(entry === receipt && contents) };
+    if (!entry || Object.keys(mends).length === 0) continue;
     await replaceEntry(change, ledger, {
-      entry: arrival,
+      entry,
       mends,
       reason: t('journal.edited'),
       field: 'grossLb',

@@ -9,7 +9,7 @@ import type { Ledger } from './ledger';
 import { locate, type Place } from './places';
 import { refuse, underField } from './refusal';
 import { service } from './service';
-import { settleTerms } from './stays';
+import { settleTerms, type Terms } from './stays';
 import { requireFreeTag } from './tags';
 
 export type NewCylinderLine = Omit<CylinderInput, 'place' | 'supplierId'>;
@@ -68,6 +68,13 @@ export const receiveStock = service(async (change, delivery: Delivery) => {
   return received;
 });
 
+/** A cylinder that is tagged may be overdue already, but not one that has just been delivered. */
+async function termsOnArrival(change: Change, asked: Terms, date: Day): Promise<Terms> {
+  const terms = await settleTerms(change, asked, date);
+  if ((terms.rentalDueDate ?? date) < date) refuse('dueBeforeDelivery', { date }, 'rentalDueDate');
+  return terms;
+}
+
 async function enrol(
   change: Change,
   line: NewCylinderLine,
@@ -77,7 +84,7 @@ async function enrol(
   await requireFreeTag(change, line.tag);
   return change.createCylinder({
     ...line,
-    ...(await settleTerms(change, { ...line, supplierId }, date)),
+    ...(await termsOnArrival(change, { ...line, supplierId }, date)),
   });
 }
 
@@ -97,7 +104,7 @@ async function welcomeBack(change: Change, line: ReturningLine, delivery: Delive
     const supplierId = delivery.supplierId ?? cylinder.supplierId;
     const asked = { ownership, depositUsd, rentalDueDate, supplierId };
     await change.editCylinder(ledger, {
-      ...(await settleTerms(change, asked, moment.date)),
+      ...(await termsOnArrival(change, asked, moment.date)),
       costUsd: line.costUsd ?? null,
     });
   }

@@ -26,6 +26,7 @@ export const refusals = {
   alreadyThere: '{{tag}} is already there.',
   sameGas: '{{tag}} is already set to {{gas}}.',
   shipmentTooLarge: '{{lb, lb}} is more than {{tag}} holds. Its capacity is {{capacityLb, lb}}.',
+  dueBeforeDelivery: 'It can’t be due back before it arrived on {{date, day}}. Check the year.',
   deliveryIsEmpty: 'Add at least one cylinder.',
   notARefrigerantCode: 'Use the refrigerant’s number with its letter, such as R-407A.',
   refrigerantExists: '{{code}} is already in the list.',
