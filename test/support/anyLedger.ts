@@ -10,7 +10,6 @@ import {
 import { STARTER_REFRIGERANTS } from '../../src/domain/refrigerants';
 
 export const GRAVITIES = new Map(STARTER_REFRIGERANTS.map(gas => [gas.id, gas]));
-export const LEDGER_MONTHS = ['2027-01', '2027-02', '2027-03', '2027-04'];
 
 const CREATED = ['2027-04-01T10:00:00.000Z', '2027-04-02T10:00:00.000Z'] as const;
 const KINDS: Pick<Entry, 'kind' | 'subkind'>[] = [
@@ -47,6 +46,7 @@ const anyEntry = fc.record({
   weighed: fc.boolean(),
   locationType: fc.option(fc.constantFrom(...LOCATION_TYPES)),
   retireReason: fc.option(fc.constantFrom(...RETIRE_REASONS)),
+  correctsId: fc.constantFrom(null, null, null, 'corrected'),
   voided: fc.constantFrom(false, false, false, false, true),
 });
 const anyCylinder = fc.record({

@@ -40,6 +40,7 @@ export const dumpTables = ({ journal }: Holder) =>
     const names = await db.all<{ name: string }>(
       sql`SELECT name FROM sqlite_schema WHERE type = 'table'`,
     );
-    for (const { name } of names) tables[name] = await db.all(sql`SELECT * FROM ${raw(name)}`);
+    for (const { name } of names)
+      tables[name] = await db.all(sql`SELECT * FROM ${raw(name)} ORDER BY 1`);
     return tables;
   });

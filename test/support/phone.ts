@@ -1,12 +1,14 @@
 import { readCylinder } from '../../src/database/cylinders';
 import { listEntries } from '../../src/database/entries';
+import { refusals } from '../../src/i18n/en/refusals';
+import { refusalMessage } from '../../src/i18n/words';
 import type { KeyValueStore } from '../../src/platform';
 import { tagCylinder, type CylinderInput } from '../../src/services/cylinders';
 import { openJournal } from '../../src/services/journal';
 import type { LineInput } from '../../src/services/lines';
 import { saveOrder, type OrderInput } from '../../src/services/orders';
 import { savePreferences } from '../../src/services/preferences';
-import { Refused } from '../../src/services/refusal';
+import { Refused, type Refusal } from '../../src/services/refusal';
 import { addSite } from '../../src/services/sites';
 import { memorySqlite } from './sqlite';
 
@@ -91,12 +93,23 @@ export async function testPhone(localTime = '2027-04-15T10:00') {
 
 export type TestPhone = Awaited<ReturnType<typeof testPhone>>;
 
+/** Fails if a refusal lacks a value that its message needs. */
+export function requireWording(refusal: Refusal): Refusal {
+  const values: Refusal['values'] = { ...refusal.values, entry: refusal.values.action ?? null };
+  for (const [, name = ''] of refusals[refusal.code].matchAll(/{{(\w+)/g)) {
+    if ((values[name] ?? '') === '') throw new Error(`${refusal.code} has no ${name}`);
+  }
+  const message = refusalMessage(refusal);
+  if (/NaN|undefined|journal\.action/.test(message)) throw new Error(`Garbled: ${message}`);
+  return refusal;
+}
+
 /** The refusal that a save ends in. Fails if the save goes through. */
 export async function refusalOf(save: Promise<unknown>) {
   const error = await save.then(
     () => new Error('Expected a refusal, but it was saved'),
     (thrown: unknown) => thrown,
   );
-  if (error instanceof Refused) return error.refusal;
+  if (error instanceof Refused) return requireWording(error.refusal);
   throw error;
 }

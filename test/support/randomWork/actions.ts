@@ -124,7 +124,8 @@ export const ACTIONS = {
       { type: newCylinder(s).type },
       { tag: s.name('C') },
       { dotExpiry: s.inDays(-10, 100) },
-      { depositUsd: s.between(0, 300_00) },
+      { depositUsd: s.between(0, 300_00), costUsd: s.between(100_00, 900_00) },
+      { supplierId: await idOf(s.record('suppliers')) },
       { place: await s.place() },
     ];
     return { id, ...s.pick(edits), ...s.pick(edits) };
