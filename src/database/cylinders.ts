@@ -59,7 +59,7 @@ export interface CylinderFilter {
 
 const SEARCHED = sql`
   c.searchKey || ' ' || s.refrigerantId || ' ' || s.locationType ||
-  COALESCE(sites.searchKey, lower(replace(replace(s.locationLabel, ' ', ''), '-', '')), '')`;
+  COALESCE(sites.searchKey, s.locationKey)`;
 
 function hasStatus(status: CylinderFilter['status']) {
   if (status === 'deleted') return sql`c.deleted`;

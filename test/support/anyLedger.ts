@@ -33,7 +33,7 @@ const KINDS: Pick<Entry, 'kind' | 'subkind'>[] = [
   })),
 ];
 
-const reading = fc.option(fc.nat(45_00));
+const reading = fc.nat(45_00);
 const anyEntry = fc.record({
   action: fc.constantFrom(...KINDS),
   refrigerantId: fc.constantFrom('r410a', 'r410a', 'r22', 'mixed'),

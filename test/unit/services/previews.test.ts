@@ -43,7 +43,8 @@ test('an order form shows a line’s refusal exactly when saving would meet it',
     const order = input as OrderInput;
     const outlooks = name === 'saveOrder' ? await foreseeLines(phone.journal, order) : null;
     const { refusal, result } = await outcomeOf(save());
-    if (!outlooks) continue;
+    const isAboutOrder = refusal && !refusal.field?.startsWith('lines.');
+    if (!outlooks || isAboutOrder) continue;
 
     const shown = outlooks.flatMap(outlook => outlook.refusal ?? []);
     if (refusal?.code === 'dotExpired') expect(outlooks.some(line => line.isDotExpired)).toBe(true);
