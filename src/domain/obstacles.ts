@@ -29,7 +29,7 @@ export function obstacleTo(action: OfferedAction, cylinder: Judged) {
       // An overdrawn cylinder reads as empty too, and marking it so is what squares its book.
       return holdsRecovered ? 'holdsRecovered' : isEmpty && netLb >= 0 ? 'alreadyEmpty' : null;
     case 'gas':
-      return type === 'disposable' ? 'notRefillable' : isEmpty ? null : 'holdsGas';
+      return isEmpty ? null : 'holdsGas';
     default:
       return null;
   }

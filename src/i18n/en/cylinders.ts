@@ -11,8 +11,8 @@ const list = {
   },
   noneOnHand: {
     title: 'None on hand',
-    body_one: '{{count}} cylinder is returned, at reclaim or retired.',
-    body_other: '{{count, digits}} cylinders are returned, at reclaim or retired.',
+    body_one: 'One cylinder has been returned, sent for reclamation or retired.',
+    body_other: '{{count, digits}} cylinders have been returned, sent for reclamation or retired.',
     show_one: 'Show it',
     show_other: 'Show them',
   },
@@ -119,6 +119,7 @@ const actions = {
     save: 'Return cylinder',
     done: '{{tag}} returned',
     to: 'Goes back to',
+    takeTo: 'Return location: {{place}}',
     result: '{{lb, lb}} goes back with it',
     nothing: 'It goes back empty',
     deposit: '{{depositUsd, money}} deposit to collect',
@@ -181,7 +182,6 @@ const obstacles = {
   noRoom: '{{tag}} has reached its limit of {{limitLb, lb}}. Use another cylinder.',
   holdsRecovered: refusals.recoveredGasDiscarded,
   alreadyEmpty: '{{tag}} is already empty.',
-  notRefillable: '{{tag}} is disposable, so it can’t be refilled.',
   holdsGas: refusals.gasChangedWhileHolding,
 } as const;
 

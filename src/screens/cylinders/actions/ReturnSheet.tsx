@@ -1,6 +1,4 @@
 import { z } from 'zod';
-import { Fact } from '../../../components/lists/Fact';
-import { Rows } from '../../../components/lists/Row';
 import { LiveResult } from '../../../components/Notice';
 import { t } from '../../../i18n';
 import { useSuppliersQuery } from '../../../store/suppliers';
@@ -10,9 +8,14 @@ import { ActionSheet, type ActionProps } from './ActionSheet';
 const rules = z.object({ supplierId: z.string().min(1, t('refusals.returnNeedsSupplier')) });
 
 export function ReturnSheet(props: ActionProps) {
-  const { ownership, supplierId, supplierName, returnLocation, depositUsd } = props.cylinder;
+  const { supplierId, depositUsd } = props.cylinder;
   const suppliers = useSuppliersQuery().data ?? [];
-  const label = t('cylinders.actions.return.to');
+
+  function whereTo(chosenId: string) {
+    const place = suppliers.find(({ id }) => id === chosenId)?.returnLocation;
+    return place && t('cylinders.actions.return.takeTo', { place });
+  }
+
   return (
     <ActionSheet
       {...props}
@@ -30,22 +33,14 @@ export function ReturnSheet(props: ActionProps) {
         />
       )}
     >
-      {({ control, getValues }) =>
-        // A rental can only go back to its owner.
-        ownership === 'rented' && supplierId !== null ? (
-          <Rows>
-            <Fact label={label} value={supplierName} />
-            <Fact label={t('cylinders.fields.returnLocation')} value={returnLocation || null} />
-          </Rows>
-        ) : (
-          <SupplierField
-            control={control}
-            name="supplierId"
-            label={label}
-            hint={suppliers.find(({ id }) => id === getValues('supplierId'))?.returnLocation}
-          />
-        )
-      }
+      {({ control, getValues }) => (
+        <SupplierField
+          control={control}
+          name="supplierId"
+          label={t('cylinders.actions.return.to')}
+          hint={whereTo(getValues('supplierId'))}
+        />
+      )}
     </ActionSheet>
   );
 }

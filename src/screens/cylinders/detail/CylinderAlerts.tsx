@@ -1,8 +1,10 @@
 import { TextButton } from '../../../components/buttons/TextButton';
+import { useAskManager } from '../../../components/gates/useAttempt';
 import { Notice } from '../../../components/Notice';
 import type { CylinderView } from '../../../database/cylinders';
 import { alertsOf, type AlertKind } from '../../../domain/alerts';
 import { t } from '../../../i18n';
+import { useAppNavigation } from '../../../routes';
 import { useToday } from '../../../store/phone';
 import { alertTitle } from '../../home/AlertRow';
 import { useCylinderActions } from '../actions/useCylinderActions';
@@ -18,13 +20,11 @@ const ADVICE = {
   rentalDue: ['rental', 'return'],
 } as const satisfies Record<AlertKind, unknown>;
 
-export function CylinderAlerts({
-  cylinder,
-  onEdit,
-}: {
-  cylinder: CylinderView;
-  onEdit: () => unknown;
-}) {
+export function CylinderAlerts({ cylinder }: { cylinder: CylinderView }) {
+  const navigation = useAppNavigation();
+  const askManager = useAskManager();
+  const edit = async () =>
+    (await askManager()) && navigation.navigate('EditCylinder', { cylinderId: cylinder.id });
   const offer = useCylinderActions(cylinder);
   const { netLb, limitLb, supplierName, returnLocation } = cylinder;
   const place = [supplierName, returnLocation].filter(Boolean).join(', ');
@@ -40,7 +40,7 @@ export function CylinderAlerts({
       >
         <TextButton
           title={t(`cylinders.detail.alerts.${way}`)}
-          onPress={way === 'weigh' || way === 'return' ? offer(way).onPress : onEdit}
+          onPress={way === 'weigh' || way === 'return' ? offer(way).onPress : edit}
         />
       </Notice>
     );

@@ -1,13 +1,14 @@
 import { Button } from '../../../components/buttons/Button';
-import { GlyphButton } from '../../../components/buttons/GlyphButton';
 import { Tiles } from '../../../components/buttons/Tiles';
-import { useAskManager } from '../../../components/gates/useAttempt';
 import { Split } from '../../../components/layout';
 import { Loaded } from '../../../components/lists/Loaded';
 import { LiveResult } from '../../../components/Notice';
 import { DeleteButton, DeletedNotice } from '../../../components/records/deletion';
+import { EditButton } from '../../../components/records/EditButton';
+import { ACTION_LOOKS } from '../../../components/records/entryWords';
 import { Screen } from '../../../components/Screen';
 import { ScrollBody } from '../../../components/ScrollBody';
+import { useOpenSheet } from '../../../components/sheets/SheetHost';
 import { StatStrip } from '../../../components/StatStrip';
 import type { CylinderView } from '../../../database/cylinders';
 import { isOnHand } from '../../../domain/fill';
@@ -15,11 +16,13 @@ import { formatWeight } from '../../../domain/weight';
 import { t } from '../../../i18n';
 import { useAppNavigation, type ScreenProps } from '../../../routes';
 import { useCylinderQuery } from '../../../store/cylinders';
+import { ReceiveAgainSheet } from '../../intake/ReceiveAgainSheet';
+import { canComeBack } from '../../intake/typedDelivery';
 import { useCylinderActions } from '../actions/useCylinderActions';
 import { CylinderAlerts } from './CylinderAlerts';
+import { CylinderCard } from './CylinderCard';
 import { CylinderFacts } from './CylinderFacts';
 import { GoneNotice } from './GoneNotice';
-import { IdentityCard } from './IdentityCard';
 import { Timeline } from './Timeline';
 import { UsageBySite } from './UsageBySite';
 
@@ -31,44 +34,42 @@ type Shown = { cylinder: CylinderView };
 export function CylinderScreen({ route }: ScreenProps<'Cylinder'>) {
   const { cylinderId } = route.params;
   const navigation = useAppNavigation();
-  const askManager = useAskManager();
   const query = useCylinderQuery(cylinderId);
   const cylinder = query.data;
-  const edit = async () =>
-    (await askManager()) && navigation.navigate('EditCylinder', { cylinderId });
 
   return (
     <Screen
       title={cylinder?.tag ?? t('cylinders.detail.title')}
       action={
         cylinder && (
-          <GlyphButton
-            icon="pencil-outline"
-            edge="end"
+          <EditButton
             label={t('cylinders.detail.edit')}
             unavailable={
               cylinder.deleted && t('cylinders.obstacles.deleted', { tag: cylinder.tag })
             }
-            onPress={edit}
+            onEdit={() => navigation.navigate('EditCylinder', { cylinderId })}
           />
         )
       }
       footer={cylinder && <MainActions cylinder={cylinder} />}
     >
-      <Loaded query={query}>{loaded => <Body cylinder={loaded} onEdit={edit} />}</Loaded>
+      <Loaded query={query}>{loaded => <Body cylinder={loaded} />}</Loaded>
     </Screen>
   );
 }
 
-function Body({ cylinder, onEdit }: Shown & { onEdit: () => unknown }) {
+function Body({ cylinder }: Shown) {
   const offer = useCylinderActions(cylinder);
   const { id, tag, type, status, deleted } = cylinder;
   const record = { table: 'cylinders', id, name: tag } as const;
+  const tiles = TILES.map(offer);
+  if (type !== 'disposable') tiles.push({ ...offer('gas'), slim: true });
   return (
-    <ScrollBody>
-      <IdentityCard cylinder={cylinder} />
+    // The key goes back to the top after Delete, which is at the foot, to where Restore is.
+    <ScrollBody key={String(deleted)}>
+      <CylinderCard cylinder={cylinder} />
       {deleted ? <DeletedNotice {...record} /> : <GoneNotice cylinder={cylinder} />}
-      <CylinderAlerts cylinder={cylinder} onEdit={onEdit} />
+      <CylinderAlerts cylinder={cylinder} />
       <StatStrip
         stats={STATS.map(name => ({
           value: formatWeight(cylinder[name]),
@@ -76,8 +77,7 @@ function Body({ cylinder, onEdit }: Shown & { onEdit: () => unknown }) {
         }))}
       />
       {type === 'recovery' && isOnHand(status) && <RoomLeft cylinder={cylinder} />}
-      <Tiles tiles={TILES.map(offer)} />
-      {type !== 'disposable' && <Button compact kind="secondary" {...offer('gas')} />}
+      <Tiles tiles={tiles} />
       <Timeline cylinder={cylinder} />
       <UsageBySite cylinderId={id} />
       <CylinderFacts cylinder={cylinder} />
@@ -98,17 +98,22 @@ function RoomLeft({ cylinder: { netLb, limitLb, tareLb, status } }: Shown) {
 }
 
 function MainActions({ cylinder }: Shown) {
+  const openSheet = useOpenSheet();
   const offer = useCylinderActions(cylinder);
-  const usual = cylinder.type === 'recovery' ? 'recover' : 'charge';
+  if (canComeBack(cylinder)) {
+    return (
+      <Button
+        icon={ACTION_LOOKS.acquire.icon}
+        title={t('cylinders.detail.receiveAgain')}
+        onPress={() => openSheet(ReceiveAgainSheet, { cylinder })}
+      />
+    );
+  }
+  const isRecovery = cylinder.type === 'recovery';
   return (
     <Split>
-      {(['recover', 'charge'] as const).map(kind => (
-        <Button
-          key={kind}
-          {...offer(kind)}
-          {...(kind !== usual && { kind: 'secondary', icon: undefined })}
-        />
-      ))}
+      <Button {...offer('recover')} icon={undefined} kind={isRecovery ? 'primary' : 'secondary'} />
+      <Button {...offer('charge')} kind={isRecovery ? 'secondary' : 'primary'} />
     </Split>
   );
 }

@@ -23,7 +23,7 @@ import { AddCylindersSheet } from './AddCylindersSheet';
 import { CylinderFilters } from './CylinderFilters';
 import { TotalsAndSort } from './TotalsAndSort';
 
-const ON_HAND: CylinderFilter = { status: 'onHand' };
+const USUAL: CylinderFilter = { status: 'onHand', sort: 'recent' };
 
 export function CylindersScreen({ route }: ScreenProps<'Cylinders'>) {
   const navigation = useAppNavigation();
@@ -71,7 +71,7 @@ function NoCylindersYet() {
 
 function CylinderList({ choices, start }: { choices: FilterChoices; start?: CylinderFilter }) {
   const navigation = useAppNavigation();
-  const [filter, setFilter] = useState({ ...ON_HAND, ...start });
+  const [filter, setFilter] = useState({ ...USUAL, ...start });
   const change = (parts: CylinderFilter) => setFilter(present => ({ ...present, ...parts }));
   const cylinders = useCylindersInfiniteQuery(filter);
 
@@ -115,7 +115,7 @@ function CylinderList({ choices, start }: { choices: FilterChoices; start?: Cyli
           onPress: () => change({ status: undefined }),
         },
       }}
-      onClear={count === 0 && (() => setFilter({ ...ON_HAND, sort: filter.sort }))}
+      onClear={count === 0 && (() => setFilter({ ...USUAL, sort: filter.sort }))}
     />
   );
 }

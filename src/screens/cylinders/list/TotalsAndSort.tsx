@@ -8,7 +8,7 @@ import { dotted } from '../../../i18n/words';
 import { useCylinderTotalsQuery } from '../../../store/cylinders';
 import type { FilterProps } from './CylinderFilters';
 
-const SORTS: CylinderSort[] = ['tag', 'recent', 'fullest', 'emptiest'];
+const SORTS: CylinderSort[] = ['recent', 'tag', 'fullest', 'emptiest'];
 
 export function TotalsAndSort({ filter: { sort = 'tag', ...filter }, onChange }: FilterProps) {
   const choose = useChoose();
