@@ -42,7 +42,7 @@ export default defineConfig(
       '@typescript-eslint/no-unused-vars': ['error', { ignoreRestSiblings: true }],
     },
   },
-  { files: ['*.config.js'], rules: { '@typescript-eslint/no-require-imports': 'off' } },
+  { files: ['**/*.config.js'], rules: { '@typescript-eslint/no-require-imports': 'off' } },
   {
     files: ['{src,server,dev,bench,scripts}/**/*.{ts,tsx,mts}'],
     extends: [ts.configs.recommendedTypeCheckedOnly],

@@ -54,8 +54,10 @@ export async function buildApp(
   app.setNotFoundHandler(() => {
     throw new HttpRefusal(404, 'This server has POST /sync/push and GET /sync/pull');
   });
-  app.addHook('onRequest', (_request, reply, done) => {
+  app.addHook('onSend', (_request, reply, _payload, done) => {
     reply.header('Cache-Control', 'no-store');
+    // Or a shutdown would wait for this phone to hang up.
+    if (!app.server.listening) reply.header('Connection', 'close');
     done();
   });
   const withCompany = { onRequest: authenticator(app, postgres) };

@@ -15,7 +15,10 @@ for (const signal of ['SIGINT', 'SIGTERM']) {
 }
 
 await postgres.ready().catch((error: Error) => {
-  app.log.error({ reason: error.message }, 'PostgreSQL is unavailable. Answering 503 until it is up');
+  app.log.error(
+    { reason: error.message },
+    'PostgreSQL is unavailable. Answering 503 until it is up',
+  );
 });
 await app
   .listen({ host: settings.HOST, port: settings.PORT })

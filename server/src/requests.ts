@@ -17,7 +17,12 @@ const pushRequest = z.object({
 const pullRequest = z.object({
   since: tick,
   seen: tick,
-  limit: z.coerce.number().int().min(1).max(SYNC_LIMITS.rowsPerPage).default(SYNC_LIMITS.rowsPerPage),
+  limit: z.coerce
+    .number()
+    .int()
+    .min(1)
+    .max(SYNC_LIMITS.rowsPerPage)
+    .default(SYNC_LIMITS.rowsPerPage),
 });
 
 function read<Request>(schema: z.ZodType<Request>, given: unknown): Request {

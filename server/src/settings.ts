@@ -36,5 +36,7 @@ export function readEnvironment(): Record<string, string | undefined> {
 
 export function readSettings(): Settings {
   const { data, error } = schema.safeParse(readEnvironment());
-  return data ?? quit(error.issues.map(issue => `${issue.path.join()} ${issue.message}`).join('\n'));
+  return (
+    data ?? quit(error.issues.map(issue => `${issue.path.join()} ${issue.message}`).join('\n'))
+  );
 }
