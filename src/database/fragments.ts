@@ -21,11 +21,12 @@ export function allOf(...conditions: Condition[]): Sql {
 export const valuesOf = (values: readonly (string | number)[]) =>
   sql`(SELECT value FROM json_each(${JSON.stringify(values)}))`;
 
+export const searchWords = (search = '') =>
+  search.split(/\s+/).map(searchKey).filter(Boolean).slice(0, SEARCHED_WORDS);
+
 /** True where every typed word occurs in `keys`, an expression over `searchKey` columns. */
-export function matches(keys: Sql, search = ''): Sql {
-  const words = search.split(/\s+/).map(searchKey).filter(Boolean).slice(0, SEARCHED_WORDS);
-  return allOf(...words.map(word => sql`instr(${keys}, ${word}) > 0`));
-}
+export const matches = (keys: Sql, search?: string): Sql =>
+  allOf(...searchWords(search).map(word => sql`instr(${keys}, ${word}) > 0`));
 
 /** The lb that rows of `ledger` or `effects` moved under a heading. */
 export const sumOf = (heading: Heading, condition?: Sql) =>

@@ -2,7 +2,7 @@ import sql from 'sql-template-tag';
 import type { OrderStatus, ServiceOrder } from '../domain/records';
 import type { Db } from './connection';
 import { ENTRY_VIEWS, type EntryView } from './entries';
-import { allOf, matches, readPage, type Page } from './fragments';
+import { allOf, readPage, searchWords, type Page } from './fragments';
 import { recordColumns } from './rows';
 import { withUsage, type Usage } from './usage';
 
@@ -37,15 +37,15 @@ export interface OrderFilter {
 
 // Finding the sites and equipment first is quicker than joining every order to its own.
 const mentions = (word: string) => sql`
-  ${matches(sql`o.searchKey`, word)}
-  OR o.siteId IN (SELECT id FROM sites WHERE ${matches(sql`searchKey`, word)})
-  OR o.equipmentId IN (SELECT id FROM equipment WHERE ${matches(sql`searchKey`, word)})`;
+  instr(o.searchKey, ${word})
+  OR o.siteId IN (SELECT id FROM sites WHERE instr(searchKey, ${word}))
+  OR o.equipmentId IN (SELECT id FROM equipment WHERE instr(searchKey, ${word}))`;
 
 const passes = ({ search, status, siteId }: OrderFilter) =>
   allOf(
     status && sql`o.status = ${status}`,
     siteId && sql`o.siteId = ${siteId}`,
-    ...(search?.match(/\S+/g) ?? []).map(mentions),
+    ...searchWords(search).map(mentions),
   );
 
 /** Newest first. */

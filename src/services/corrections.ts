@@ -74,7 +74,7 @@ export const correctEntry = managerService(async (change, correction: Correction
   const consequence = await consequenceOf(ledger, async () => {
     entryId = (await replaceEntry(change, ledger, { entry, mends, reason })).id;
   });
-  return { ...consequence, entryId };
+  return { ...consequence, entryId, lb: mends.lb ?? entry.lb };
 });
 
 const given = (correction: Correction, ...fields: PlainField[]): Partial<Entry> =>

@@ -17,6 +17,8 @@ export interface Consequence {
   after: CylinderState;
   /** After a later reading the balance stays as it is, and this changes instead. */
   unaccountedChangeLb: Weight;
+  /** All of the cylinder's gaps together, after that change. */
+  unaccountedLb: Weight;
 }
 
 const unaccountedIn = (ledger: Ledger) =>
@@ -29,12 +31,14 @@ export async function consequenceOf(
   const { id: cylinderId, tag } = ledger.cylinder;
   const [before, unaccountedBefore] = [ledger.state(), unaccountedIn(ledger)];
   await mend();
+  const unaccountedLb = unaccountedIn(ledger);
   return {
     cylinderId,
     tag,
     before,
     after: ledger.state(),
-    unaccountedChangeLb: unaccountedIn(ledger) - unaccountedBefore,
+    unaccountedChangeLb: unaccountedLb - unaccountedBefore,
+    unaccountedLb,
   };
 }
 
