@@ -1,7 +1,10 @@
+import { logCharge } from './support/orders';
 import { expect, test } from './support/phone';
 import { openOrder, openSite, rowsIn, searchOrders } from './support/records';
 
-test('an open order shows on Home until it is closed, and the log stays in reach', async ({ phone }) => {
+test('an open order shows on Home until it is closed, and the log stays in reach', async ({
+  phone,
+}) => {
   await phone.openDemo();
   const open = rowsIn(phone, 'Open service orders', 'Harbor Market');
   await expect(open).toContainText('Rack A · 1 line');
@@ -20,6 +23,17 @@ test('an open order shows on Home until it is closed, and the log stays in reach
   await expect(open).toBeHidden();
   await phone.press('All orders');
   await expect(phone.heading('Service orders')).toBeVisible();
+});
+
+test('lines added to an open order join the ones that it has', async ({ phone }) => {
+  await phone.openDemo();
+  await rowsIn(phone, 'Open service orders', 'Harbor Market').click();
+  await phone.press('Add lines');
+  await logCharge(phone, { tag: 'RN-4471', amount: '4' });
+  await rowsIn(phone, 'Service orders', /Rack A.*19\.25/).click();
+  await expect(rowsIn(phone, 'Lines', 'Charged from RN-4471')).toHaveText([/15\.25/, /4\.00/]);
+  await expect(phone.text(/^Closed$/)).toBeVisible();
+  await phone.inspect('order');
 });
 
 test('the log is searched, and filtered by status', async ({ phone }) => {
@@ -71,7 +85,9 @@ test('an order’s notes are edited behind the PIN, and can then be searched', a
   await expect(phone.row('Lakeview School')).toBeVisible();
 });
 
-test('voiding an order shows the balance that will result, and voids its lines', async ({ phone }) => {
+test('voiding an order shows the balance that will result, and voids its lines', async ({
+  phone,
+}) => {
   await phone.openDemo();
   await openOrder(phone, 'dairy');
   await phone.press('Void order');

@@ -1,7 +1,9 @@
 import { expect, test } from './support/phone';
 import { goBack, openOrder, openSite, rowsIn, statOf } from './support/records';
 
-test('a first site and its equipment are added, then edited behind a new PIN', async ({ phone }) => {
+test('a first site and its equipment are added, then edited behind a new PIN', async ({
+  phone,
+}) => {
   await phone.openFresh();
   await phone.press('Sites');
   await expect(phone.heading('No sites yet')).toBeVisible();
@@ -39,7 +41,7 @@ test('a first site and its equipment are added, then edited behind a new PIN', a
   await expect(phone.text('R-404A · full charge 1,250.00 lb')).toBeVisible();
 
   await phone.press('Back');
-  await phone.press('Edit');
+  await phone.press('Edit site');
   await phone.type('Name', 'Northern Lights');
   await phone.press('Save changes');
   await expect(phone.heading('Northern Lights')).toBeVisible();
@@ -75,7 +77,9 @@ test('a site shows gas put back apart from what was charged', async ({ phone }) 
   await phone.inspect('site-put-back');
 });
 
-test('equipment shows its leak loss against its full charge, and its history', async ({ phone }) => {
+test('equipment shows its leak loss against its full charge, and its history', async ({
+  phone,
+}) => {
   await phone.openDemo();
   await openSite(phone, 'Harbor Market');
   await expect(rowsIn(phone, 'Cylinders kept here', 'RN-4471')).toBeVisible();
@@ -94,7 +98,9 @@ test('equipment shows its leak loss against its full charge, and its history', a
   await expect(phone.button('Equipment: Rack A')).toBeVisible();
 });
 
-test('a site is deleted only once its order is closed, keeps its history, and is restored', async ({ phone }) => {
+test('a site is deleted only once its order is closed, keeps its history, and is restored', async ({
+  phone,
+}) => {
   await phone.openDemo();
   await openSite(phone, 'Harbor Market');
   await phone.press('Delete site');
@@ -132,7 +138,9 @@ test('a site is deleted only once its order is closed, keeps its history, and is
   await expect(phone.text('12 sites')).toBeVisible();
 });
 
-test('deleted equipment keeps its name and history, and is restored with the PIN', async ({ phone }) => {
+test('deleted equipment keeps its name and history, and is restored with the PIN', async ({
+  phone,
+}) => {
   await phone.openDemo();
   await openOrder(phone, 'scrap');
   await phone.row('Old waiting room unit').click();

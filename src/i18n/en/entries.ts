@@ -17,11 +17,11 @@ export const entries = {
   },
   moment: '{{date, day}} at {{time}}',
   stats: {
-    before: 'gross before',
-    after: 'gross after',
+    before: 'lb before',
+    after: 'lb after',
     gross: 'gross lb',
     tare: 'tare lb',
-    balance: 'net after',
+    balance: 'net lb',
   },
   gap: {
     less: 'The scale read {{gapLb, lb}} less than the book. Gas may have been used without being logged. Log that work with an earlier time and the gap closes. Until then it is neither revenue nor leak loss.',
@@ -31,6 +31,8 @@ export const entries = {
     merge:
       'This entry doesn’t fit the ones around it, as can happen when two phones log work offline. That leaves {{gapLb, lb}} unaccounted until one of them is mended.',
   },
+  notCounted:
+    'This counts nowhere: another phone’s correction has taken its place, or its cylinder was deleted before any use.',
   cylinderNow: 'The cylinder now',
   details: 'Details',
   facts: {
@@ -66,8 +68,8 @@ export const entries = {
     stays: '{{tag}} stays at {{netLb, lb}}',
     now: '{{netLb, lb}} now',
     gapInstead:
-      'A later reading stands, so the balance stays and the unaccounted gap changes by {{change}} lb.',
-    gapToo: 'The unaccounted gap changes by {{change}} lb.',
+      'The scale has the last word, so the balance stays. Its unaccounted gas goes from {{from}} to {{to}}\u00a0lb.',
+    gapToo: 'Its unaccounted gas goes from {{from}} to {{to}}\u00a0lb.',
     openObstacle: 'Open that entry',
   },
   void: {
@@ -75,7 +77,7 @@ export const entries = {
     action: 'Void entry',
     title: 'Void this {{entry}}?',
     body: 'It stays in the timeline, struck through, and leaves every total and report. This can’t be undone.',
-    reasonPlaceholder: 'Such as: entered twice',
+    reasonPlaceholder: 'Why it shouldn’t count',
     done: 'Entry voided',
   },
   correct: {
@@ -83,14 +85,8 @@ export const entries = {
     action: 'Save correction',
     title: 'Correct this {{entry}}',
     reasonHint: 'The original stays in the timeline, struck through, with this reason.',
-    measure: 'How it was measured',
-    weights: 'Before and after',
-    amount: 'Amount',
-    before: 'Before',
-    after: 'After',
     gross: 'Gross weight',
-    leakHint: 'This gas replaces a leak loss',
-    disposal: 'Equipment is being disposed of',
+    amount: 'That is {{lb, lb}} of gas, instead of {{wasLb, lb}}.',
     done: 'Correction saved',
   },
 } as const;

@@ -26,7 +26,7 @@ export function WeightFields({ entry }: { entry: EntryView }) {
   const { control } = useFormContext<TypedCorrection>();
   if (isLine(entry)) return <MeasureFields />;
   if (entry.kind === 'reclaim') {
-    return <WeightField control={control} name="lb" label={t('entries.correct.amount')} />;
+    return <WeightField control={control} name="lb" label={t('orderForm.line.amount')} />;
   }
   const isReading = entry.kind === 'acquire' || entry.subkind === 'weigh';
   return (
@@ -45,11 +45,11 @@ export function ParticularFields({ entry }: { entry: EntryView }) {
           control={control}
           name="leak"
           label={t('journal.leak')}
-          hint={t('entries.correct.leakHint')}
+          hint={t('orderForm.line.leakHint')}
         />
       )}
       {is('recover') && (
-        <SwitchField control={control} name="disposal" label={t('entries.correct.disposal')} />
+        <SwitchField control={control} name="disposal" label={t('orderForm.line.disposal')} />
       )}
       {isLine(entry) && <WorkplaceFields refrigerantId={entry.refrigerantId} />}
       {is('opening', 'acquire', 'gas') && (

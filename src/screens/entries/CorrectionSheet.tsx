@@ -42,6 +42,21 @@ export function CorrectionSheet({ entry, close }: SheetProps<string> & { entry: 
   });
   const { data, error } = useCorrectionPreviewQuery(soFar ?? skipToken);
   const refusal = soFar && error && asRefusal(error);
+  const outcome = refusal
+    ? refusal.code !== 'nothingChanged' && <Obstacle refusal={refusal} onLeave={close} />
+    : soFar &&
+      data && (
+        <>
+          {data.lb !== entry.lb && (
+            <Text variant="note" color="muted">
+              {t('entries.correct.amount', { lb: data.lb, wasLb: entry.lb })}
+            </Text>
+          )}
+          <CylinderOutcome {...data} />
+        </>
+      );
+  // The outcome goes under the fields that it follows from.
+  const isReweighed = (soFar?.measure ?? soFar?.grossLb ?? soFar?.lb) !== undefined;
 
   return (
     <FormSheet
@@ -55,11 +70,10 @@ export function CorrectionSheet({ entry, close }: SheetProps<string> & { entry: 
       onCancel={close}
     >
       <WeightFields entry={entry} />
-      {refusal
-        ? refusal.code !== 'nothingChanged' && <Obstacle refusal={refusal} onLeave={close} />
-        : soFar && data && <CylinderOutcome {...data} />}
+      {isReweighed && outcome}
       <ParticularFields entry={entry} />
       <WhenFields />
+      {!isReweighed && outcome}
       <TextField
         control={control}
         name="reason"

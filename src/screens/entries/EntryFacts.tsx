@@ -48,9 +48,7 @@ function placeDetails(entry: EntryView, navigation: Navigation): Detail[] {
     ],
     [
       t(kind === 'acquire' ? 'pickers.place.label' : 'entries.facts.to'),
-      locationLabel !== entry.supplierName || kind !== 'return'
-        ? locationName({ locationType, locationLabel })
-        : null,
+      locationName({ locationType, locationLabel }),
       !!siteId && (() => navigation.navigate('Site', { siteId })),
     ],
   ];
@@ -93,7 +91,7 @@ function saleDetails(entry: EntryView, gas?: Refrigerant): Detail[] {
     [t('pickers.refrigerant.cost'), rateText('costPerLb')],
     [
       t('entries.facts.revenue'),
-      price !== null && !entry.voided && formatMoney(valueAtRate(entry.lb, price)),
+      price !== null && entry.heading !== null && formatMoney(valueAtRate(entry.lb, price)),
     ],
   ];
 }

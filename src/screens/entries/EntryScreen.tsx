@@ -3,6 +3,7 @@ import { TextButton } from '../../components/buttons/TextButton';
 import { useAskManager } from '../../components/gates/useAttempt';
 import { Split } from '../../components/layout';
 import { Loaded } from '../../components/lists/Loaded';
+import { Notice } from '../../components/Notice';
 import { CylinderRow } from '../../components/records/CylinderRow';
 import { shownActionOf } from '../../components/records/entryWords';
 import { Screen } from '../../components/Screen';
@@ -36,6 +37,9 @@ function Mendings({ entry }: { entry: EntryDetail }) {
         <VoidNotice record={entry} wording={replacementId ? 'replaced' : 'voided'}>
           {replacementId !== null && link('seeReplacement', replacementId)}
         </VoidNotice>
+      )}
+      {!entry.voided && entry.netLb === null && (
+        <Notice tone="warning" text={t('entries.notCounted')} />
       )}
       {original && (
         <VoidNotice record={original} wording="replaces">

@@ -38,13 +38,14 @@ function explainGap({ kind, subkind, weighed }: EntryView, changeLb: Weight): st
 
 /** What an entry did, the readings behind it, and why any gas is unaccounted. */
 export function EntrySummary({ entry }: { entry: EntryView }) {
-  const { voided, unaccountedLb } = entry;
+  const { unaccountedLb } = entry;
+  const struck = entry.netLb === null;
   const movedLb = Math.abs(movementOf(entry));
-  const ink = { struck: voided, color: voided ? 'muted' : 'text' } as const;
+  const ink = { struck, color: struck ? 'muted' : 'text' } as const;
   const { icon } = ACTION_LOOKS[shownActionOf(entry)];
   return (
     <>
-      <IdentityCard picture={<IconDisc large name={icon} tone={voided ? 'neutral' : 'info'} />}>
+      <IdentityCard picture={<IconDisc large name={icon} tone={struck ? 'neutral' : 'info'} />}>
         <Wrap>
           <Badge label={entry.refrigerantCode} />
           <EntryBadges entry={entry} />

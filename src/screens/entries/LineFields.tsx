@@ -10,9 +10,9 @@ import { useEquipmentQuery, useSiteQuery } from '../../store/sites';
 import { EquipmentPicker, usePickWorkplace } from '../sites/EquipmentPicker';
 import type { TypedCorrection } from './correctionForm';
 
-const MEASURES = (['weights', 'amount'] as const).map(value => ({
+const MEASURES = (['scale', 'amount'] as const).map(value => ({
   value,
-  label: t(`entries.correct.${value}`),
+  label: t(`orderForm.line.${value}`),
 }));
 
 export function MeasureFields() {
@@ -23,22 +23,22 @@ export function MeasureFields() {
       <SegmentedField
         control={control}
         name="measure.by"
-        label={t('entries.correct.measure')}
+        label={t('orderForm.line.measureBy')}
         options={MEASURES}
       />
       {by === 'amount' ? (
-        <WeightField control={control} name="measure.lb" label={t('entries.correct.amount')} />
+        <WeightField control={control} name="measure.lb" label={t('orderForm.line.amount')} />
       ) : (
         <WeightPair>
           <WeightField
             control={control}
             name="measure.beforeGrossLb"
-            label={t('entries.correct.before')}
+            label={t('orderForm.line.before')}
           />
           <WeightField
             control={control}
             name="measure.afterGrossLb"
-            label={t('entries.correct.after')}
+            label={t('orderForm.line.after')}
           />
         </WeightPair>
       )}

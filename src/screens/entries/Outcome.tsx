@@ -13,7 +13,8 @@ import type { Consequence } from '../../services/voids';
 import { useRefrigerantsQuery } from '../../store/refrigerants';
 
 /** What a void or a correction will do to a cylinder as it is today. */
-export function CylinderOutcome({ tag, before, after, unaccountedChangeLb }: Consequence) {
+export function CylinderOutcome(consequence: Consequence) {
+  const { tag, before, after, unaccountedLb, unaccountedChangeLb } = consequence;
   const gases = useRefrigerantsQuery().data ?? [];
   const stays = after.netLb === before.netLb;
   const change = (nameOf: (state: CylinderState) => string | undefined) =>
@@ -36,7 +37,8 @@ export function CylinderOutcome({ tag, before, after, unaccountedChangeLb }: Con
         <Notice
           tone="neutral"
           text={t(`entries.consequence.${stays ? 'gapInstead' : 'gapToo'}`, {
-            change: formatWeightChange(unaccountedChangeLb),
+            from: formatWeightChange(unaccountedLb - unaccountedChangeLb),
+            to: formatWeightChange(unaccountedLb),
           })}
         />
       )}

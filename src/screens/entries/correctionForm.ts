@@ -23,7 +23,7 @@ export const correctionText = (entry: Entry) => ({
   date: dayText(entry.date),
   time: formatTime(entry.time),
   measure: {
-    by: entry.beforeGrossLb === null ? ('amount' as const) : ('weights' as const),
+    by: entry.beforeGrossLb === null ? ('amount' as const) : ('scale' as const),
     lb: figureText(entry.lb),
     beforeGrossLb: figureText(entry.beforeGrossLb),
     afterGrossLb: figureText(entry.afterGrossLb),
@@ -48,7 +48,7 @@ export type TypedCorrection = ReturnType<typeof correctionText>;
 const mendRules = {
   measure: z.discriminatedUnion('by', [
     z.object({ by: z.literal('amount'), lb: positiveWeightRule }),
-    z.object({ by: z.literal('weights'), beforeGrossLb: weightRule, afterGrossLb: weightRule }),
+    z.object({ by: z.literal('scale'), beforeGrossLb: weightRule, afterGrossLb: weightRule }),
   ]),
   workplace: z.object({ siteId: chosenRule, equipmentId: optionalRule(chosenRule) }),
   leak: z.boolean(),

@@ -58,7 +58,7 @@ function OrderBody({ order }: { order: OrderDetail }) {
   const openSheet = useOpenSheet();
   const isVoid = order.status === 'void';
   return (
-    <ScrollBody>
+    <ScrollBody key={order.status}>
       {isVoid && <VoidNotice record={order} />}
       <OrderCard order={order} />
       {order.lineCount > 0 && <UsageStrip usage={order} />}

@@ -91,14 +91,18 @@ export function EquipmentScreen({ route }: ScreenProps<'Equipment'>) {
   return (
     <Screen
       title={equipment?.name}
-      action={equipment?.deleted === false && <EditButton onEdit={edit} />}
+      action={
+        equipment?.deleted === false && (
+          <EditButton label={t('pickers.equipment.edit')} onEdit={edit} />
+        )
+      }
       footer={equipment && site && <NewOrderButton site={site} equipment={equipment} />}
     >
       <Loaded query={query}>
         {unit => {
           const record = { table: 'equipment', id: equipmentId, name: unit.name } as const;
           return (
-            <ScrollBody>
+            <ScrollBody key={String(unit.deleted)}>
               {unit.deleted && <DeletedNotice {...record} />}
               <EquipmentCard unit={unit} site={site} />
               <WorkplaceUsage siteId={unit.siteId} equipmentId={equipmentId} />

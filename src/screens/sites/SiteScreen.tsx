@@ -40,7 +40,12 @@ export function SiteScreen({ route }: ScreenProps<'Site'>) {
     <Screen
       title={site?.name}
       action={
-        site?.deleted === false && <EditButton onEdit={() => openSheet(SiteSheet, { site })} />
+        site?.deleted === false && (
+          <EditButton
+            label={t('pickers.site.edit')}
+            onEdit={() => openSheet(SiteSheet, { site })}
+          />
+        )
       }
       footer={site && <NewOrderButton site={site} />}
     >
@@ -48,7 +53,8 @@ export function SiteScreen({ route }: ScreenProps<'Site'>) {
         {shown => {
           const record = { table: 'sites', id: siteId, name: shown.name } as const;
           return (
-            <ScrollBody>
+            // The key returns to the top, where the notice is.
+            <ScrollBody key={String(shown.deleted)}>
               {shown.deleted && <DeletedNotice {...record} />}
               <SiteCard site={shown} />
               <WorkplaceUsage siteId={siteId} />

@@ -1,5 +1,11 @@
 import { readEntryDetail } from '../../../src/database/entries';
-import { countOrders, listOrders, readOrderDetail, type OrderFilter, type OrderView } from '../../../src/database/orders';
+import {
+  countOrders,
+  listOrders,
+  readOrderDetail,
+  type OrderFilter,
+  type OrderView,
+} from '../../../src/database/orders';
 import { readUsage, type Usage } from '../../../src/database/usage';
 import { correctEntry } from '../../../src/services/corrections';
 import { deleteRecord } from '../../../src/services/deletion';
@@ -11,7 +17,7 @@ import { randomWork } from '../../support/randomWork';
 /** Every page, checked against the count that the log shows. */
 async function wholeLog({ read }: TestPhone, filter: OrderFilter) {
   const orders: OrderView[] = [];
-  for (let hasMore = true; hasMore; ) {
+  for (let hasMore = true; hasMore;) {
     const page = await read(db => listOrders(db, filter, orders.length));
     orders.push(...page.items);
     hasMore = page.nextOffset !== null;
@@ -25,10 +31,17 @@ async function threeOrders() {
   const line = { kind: 'charge', cylinderId: await phone.tag(), measure: { lb: 1_00 } } as const;
   const { id: siteId } = await phone.site('Café Montréal');
   const { id: equipmentId } = await addEquipment(phone.journal, {
-    siteId, name: 'RTU-7', systemType: '', refrigerantId: 'r410a', fullChargeLb: null,
+    siteId,
+    name: 'RTU-7',
+    systemType: '',
+    refrigerantId: 'r410a',
+    fullChargeLb: null,
   });
   const closed = await phone.order([line, { ...line, measure: { lb: 2_00 } }], {
-    siteId, equipmentId, date: '2027-04-10', notes: 'valve',
+    siteId,
+    equipmentId,
+    date: '2027-04-10',
+    notes: 'valve',
   });
   await phone.order([], { keepOpen: true, technician: 'José O’Neil', notes: 'quote' });
   const { id } = await phone.order([line], { date: '2027-03-01', notes: 'twice' });
@@ -57,21 +70,30 @@ test('an order goes by its site’s and equipment’s latest names, even once th
   await editSite(phone.journal, { id: siteId, name: 'Bistro' });
   await deleteRecord(phone.journal, { table: 'equipment', id: equipmentId });
   await deleteRecord(phone.journal, { table: 'sites', id: siteId });
-  expect(await wholeLog(phone, { search: 'bistro rtu' })).toMatchObject([{ siteName: 'Bistro', equipmentName: 'RTU-7' }]);
+  expect(await wholeLog(phone, { search: 'bistro rtu' })).toMatchObject([
+    { siteName: 'Bistro', equipmentName: 'RTU-7' },
+  ]);
 });
 
 test('a correction sits beside its original on the order, and each leads to the other', async () => {
   const { phone, closed } = await threeOrders();
   const order = async () => (await phone.read(db => readOrderDetail(db, closed.id)))!;
   const { id } = (await order()).lines[0]!;
-  const { entryId } = await correctEntry(phone.journal, { id, measure: { lb: 1_50 }, reason: 'Misread' });
+  const { entryId } = await correctEntry(phone.journal, {
+    id,
+    measure: { lb: 1_50 },
+    reason: 'Misread',
+  });
 
   expect(await order()).toMatchObject({
     lineCount: 2,
     chargedLb: 3_50,
     lines: [{ id, voided: true }, { id: entryId }, { lb: 2_00 }],
   });
-  expect(await phone.read(db => readEntryDetail(db, id))).toMatchObject({ original: null, replacementId: entryId });
+  expect(await phone.read(db => readEntryDetail(db, id))).toMatchObject({
+    original: null,
+    replacementId: entryId,
+  });
   expect(await phone.read(db => readEntryDetail(db, entryId))).toMatchObject({
     original: { id, voidedBy: 'Dana', voidReason: 'Misread' },
     replacementId: null,

@@ -21,7 +21,11 @@ async function workedSite() {
 
   await phone.order([charge(jug, 1_00, true)], { siteId, equipmentId, date: '2026-03-01' });
   await phone.order(
-    [{ kind: 'recover', cylinderId: tank, measure: { lb: 6_00 } }, charge(tank, 5_00, true), charge(jug, 2_00)],
+    [
+      { kind: 'recover', cylinderId: tank, measure: { lb: 6_00 } },
+      charge(tank, 5_00, true),
+      charge(jug, 2_00),
+    ],
     { siteId, equipmentId, date: '2027-04-01' },
   );
   await phone.order([charge(jug, 25)], { siteId, date: '2027-04-02' });
@@ -71,7 +75,9 @@ test('a deleted site is counted apart, and keeps its figures', async () => {
   expect(await read(db => countSites(db, {}))).toEqual({ count: 2, hasDeleted: false });
   await deleteRecord(journal, { table: 'sites', id: siteId });
   expect(await read(db => countSites(db, {}))).toEqual({ count: 1, hasDeleted: true });
-  expect((await read(db => listSites(db, { deleted: true }))).items).toMatchObject([{ id: siteId, chargedLb: 3_25 }]);
+  expect((await read(db => listSites(db, { deleted: true }))).items).toMatchObject([
+    { id: siteId, chargedLb: 3_25 },
+  ]);
 });
 
 test.each([
