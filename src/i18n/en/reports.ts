@@ -8,7 +8,8 @@ export const reports = {
   ledger: {
     title: 'Export the whole ledger',
     detail: 'Every entry in one CSV, voids included',
-    progress: 'Writing the file… {{percent, digits}}%',
+    progress_zero: 'Writing the file…',
+    progress: 'Writing the file… {{count}}%',
   },
   compliance: {
     title: 'Compliance',

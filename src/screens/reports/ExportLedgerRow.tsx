@@ -6,7 +6,8 @@ import { useExportLedgerMutation } from '../../store/reports';
 import { useExport } from './useExport';
 
 export function ExportLedgerRow() {
-  const [exportLedger, { isLoading }] = useExportLedgerMutation();
+  // The export outlives this row, and a second one at the same time would write to the same file.
+  const [exportLedger, { isLoading }] = useExportLedgerMutation({ fixedCacheKey: 'ledger' });
   const [percent, setPercent] = useState(0);
   const share = useExport(shareFile => {
     setPercent(0);
@@ -18,10 +19,10 @@ export function ExportLedgerRow() {
       title={t('reports.ledger.title')}
       detail={
         isLoading && percent < 100
-          ? t('reports.ledger.progress', { percent })
+          ? t('reports.ledger.progress', { count: percent })
           : t('reports.ledger.detail')
       }
-      onPress={share}
+      onPress={() => isLoading || share()}
     />
   );
 }

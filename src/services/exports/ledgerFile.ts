@@ -1,8 +1,4 @@
-import {
-  listLedgerBatches,
-  readLedgerBatch,
-  type LedgerLine,
-} from '../../database/reports/wholeLedger';
+import { readWholeLedger, type LedgerLine } from '../../database/reports/wholeLedger';
 import { dayOf } from '../../domain/calendar';
 import { actionOf } from '../../domain/ledger/entries';
 import { HEADING_SIGNS } from '../../domain/ledger/types';
@@ -73,16 +69,12 @@ function rowOf(line: LedgerLine): CsvRow {
 /** Every entry ever written, voids included. `onProgress` hears how much is done, from 0 to 1. */
 export function ledgerFile(
   { database, clock }: Journal,
-  onProgress?: (share: number) => void,
+  onProgress: (share: number) => void,
 ): SharedFile {
-  // One read from start to end, so that a sync cannot put half of a correction into the file.
   return csvFile(`ledger-${dayOf(clock.now())}`, COLUMNS, addRows =>
-    database.read(async db => {
-      const batches = await listLedgerBatches(db);
-      for (const [index, batch] of batches.entries()) {
-        await addRows((await readLedgerBatch(db, batch)).map(rowOf));
-        onProgress?.((index + 1) / batches.length);
-      }
+    readWholeLedger(database, async (lines, done) => {
+      await addRows(lines.map(rowOf));
+      onProgress(done);
     }),
   );
 }
