@@ -45,6 +45,11 @@ test('equipment must be at the order’s site', async () => {
   });
 });
 
+test('a line on a cylinder that this phone does not have is the one blamed', async () => {
+  const refusal = await refusalOf(phone.order([charge(jug, 1_00), charge('elsewhere', 1_00)]));
+  expect(refusal).toMatchObject({ code: 'notFound', field: 'lines.1' });
+});
+
 test('an order takes lines up to its limit', async () => {
   const lines = Array.from({ length: MAX_ORDER_LINES + 1 }, () => charge(jug, 10));
   expect(await refusalOf(phone.order(lines))).toMatchObject({ code: 'tooManyLines' });
