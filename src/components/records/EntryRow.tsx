@@ -17,9 +17,13 @@ import {
   shownActionOf,
 } from './entryWords';
 
+/** A deletion stands even when it leaves nothing of its cylinder to count. */
+const isStruck = ({ voided, netLb, subkind }: EntryView) =>
+  voided || (netLb === null && subkind !== 'delete');
+
 export function EntryBadges({ entry }: { entry: EntryView }) {
   if (entry.voided) return <Badge tone="neutral" label={t('journal.voided')} />;
-  if (entry.netLb === null) return <Badge tone="neutral" label={t('journal.notCounted')} />;
+  if (isStruck(entry)) return <Badge tone="neutral" label={t('journal.notCounted')} />;
   return (
     <>
       {entry.leak && <Badge tone="warning" label={t('journal.leak')} />}
@@ -39,7 +43,7 @@ export function EntryBadges({ entry }: { entry: EntryView }) {
 export function EntryRow({ entry, seenFrom }: { entry: EntryView; seenFrom: 'cylinder' | 'site' }) {
   const navigation = useAppNavigation();
   const { netLb } = entry;
-  const struck = netLb === null;
+  const struck = isStruck(entry);
   const movedLb = movementOf(entry);
   const day = dayName(entry.date, useToday());
   return (
