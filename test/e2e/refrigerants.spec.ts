@@ -30,7 +30,7 @@ test('a gas shows where it is, its margin, and a balance that closes at what is 
     .evaluateAll(all => all.map(line => line.ariaLabel));
   const closing = figureOf(lines.pop()!);
   expect(lines.map(figureOf).reduce((sum, lb) => sum + lb)).toBe(closing);
-  const stock = figureOf(await phone.text(/\d\slb in stock/).textContent());
+  const stock = await read(/lb in stock$/);
   expect(stock + (await read(/lb recovered$/))).toBe(closing);
   await expect(phone.group('Pounds charged').getByRole('group')).toHaveCount(6);
   await phone.text('Stock and recovered gas together').scrollIntoViewIfNeeded();

@@ -1,9 +1,9 @@
-import { StyleSheet, View } from 'react-native';
-import { GlyphButton } from '../../components/buttons/GlyphButton';
-import { Card, Wrap } from '../../components/layout';
+import { Wrap } from '../../components/layout';
 import { Loaded } from '../../components/lists/Loaded';
 import { Pounds } from '../../components/Pounds';
 import { CylinderGlyph } from '../../components/records/CylinderGlyph';
+import { EditButton } from '../../components/records/EditButton';
+import { IdentityCard } from '../../components/records/IdentityCard';
 import { Screen } from '../../components/Screen';
 import { ScrollBody } from '../../components/ScrollBody';
 import { Section } from '../../components/Section';
@@ -28,19 +28,7 @@ export function RefrigerantScreen({ route }: ScreenProps<'Refrigerant'>) {
   const stock = useGasStockQuery();
   const found = stock.data?.find(({ id }) => id === route.params.refrigerantId);
   return (
-    <Screen
-      title={found?.code}
-      action={
-        found && (
-          <GlyphButton
-            icon="pencil-outline"
-            edge="end"
-            label={t('common.edit')}
-            onPress={() => edit(found)}
-          />
-        )
-      }
-    >
+    <Screen title={found?.code} action={found && <EditButton onEdit={() => edit(found)} />}>
       <Loaded query={{ ...stock, data: found ?? (stock.isFetching ? undefined : null) }}>
         {gas => (
           <ScrollBody>
@@ -66,26 +54,26 @@ export function RefrigerantScreen({ route }: ScreenProps<'Refrigerant'>) {
 }
 
 function Identity({ gas }: { gas: GasStock }) {
+  const level = gas.stockLb + gas.recoveredLb > 0 ? PICTURED_LEVEL : 0;
   return (
-    <Card>
-      <View style={styles.identity}>
+    <IdentityCard
+      picture={
         <CylinderGlyph
           refrigerantId={gas.id}
-          level={gas.stockLb + gas.recoveredLb > 0 ? PICTURED_LEVEL : 0}
+          level={level}
           recovery={gas.id === MIXED_ID}
           height={96}
         />
-        <View style={styles.words}>
-          <Wrap>
-            <SafetyBadge safetyClass={gas.safetyClass} />
-          </Wrap>
-          <Pounds variant="hero" lb={gas.stockLb} unit={t('refrigerants.inStock')} />
-          <Text variant="note" color="muted">
-            {safetyMeaning(gas)}
-          </Text>
-        </View>
-      </View>
-    </Card>
+      }
+    >
+      <Wrap>
+        <SafetyBadge safetyClass={gas.safetyClass} />
+      </Wrap>
+      <Pounds variant="hero" lb={gas.stockLb} unit={t('refrigerants.inStock')} />
+      <Text variant="note" color="muted">
+        {safetyMeaning(gas)}
+      </Text>
+    </IdentityCard>
   );
 }
 
@@ -116,8 +104,3 @@ const priceStats = ({ pricePerLb, costPerLb }: GasStock) => [
     pricePerLb === null || costPerLb === null ? null : pricePerLb - costPerLb,
   ),
 ];
-
-const styles = StyleSheet.create({
-  identity: { flexDirection: 'row', alignItems: 'center', gap: 16 },
-  words: { flex: 1 },
-});

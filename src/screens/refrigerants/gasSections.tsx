@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { ColumnChart } from '../../components/charts/ColumnChart';
-import { IconDisc, type IconName } from '../../components/Icon';
+import { IconDisc } from '../../components/Icon';
 import { Card, Stack } from '../../components/layout';
 import { Loaded } from '../../components/lists/Loaded';
 import { itemsOf } from '../../components/lists/PagedList';
@@ -9,13 +9,13 @@ import { MonthPicker } from '../../components/MonthPicker';
 import { Pounds } from '../../components/Pounds';
 import { BalanceTable } from '../../components/records/BalanceTable';
 import { CylinderRow } from '../../components/records/CylinderRow';
+import { LOCATION_ICONS } from '../../components/records/entryWords';
 import { Section } from '../../components/Section';
 import { Text } from '../../components/Text';
 import type { CylinderFilter } from '../../database/cylinders';
 import type { GasStock } from '../../database/gasStock';
 import { formatMonthName, monthOf } from '../../domain/calendar';
 import { divideRounded, groupThousands } from '../../domain/decimal';
-import type { LocationType } from '../../domain/records';
 import { formatWeight } from '../../domain/weight';
 import { t } from '../../i18n';
 import { dotted, locationName } from '../../i18n/words';
@@ -32,10 +32,6 @@ import { gasColor } from '../../theme';
 type GasProps = { gas: GasStock };
 
 const CYLINDERS_SHOWN = 3;
-const PLACE_ICONS: Partial<Record<LocationType, IconName>> = {
-  truck: 'truck-outline',
-  site: 'office-building-outline',
-};
 
 const onHand = (gas: GasStock): CylinderFilter => ({ refrigerantId: gas.id, status: 'onHand' });
 
@@ -51,7 +47,7 @@ export function WhereSection({ gas }: GasProps) {
                 key={
                   location.locationSiteId ?? `${location.locationType}/${location.locationLabel}`
                 }
-                leading={<IconDisc name={PLACE_ICONS[location.locationType] ?? 'warehouse'} />}
+                leading={<IconDisc name={LOCATION_ICONS[location.locationType]} />}
                 title={locationName(location)}
                 detail={dotted(
                   t('journal.cylinders', { count: cylinders }),

@@ -10,6 +10,7 @@ import { showToast } from '../../components/toast';
 import { t } from '../../i18n';
 import { useLockManagerMutation, useManagerStatusQuery } from '../../store/manager';
 import { useCompanyNameQuery } from '../../store/settings';
+import { ExportLedgerRow } from '../reports/ExportLedgerRow';
 import { CompanyNameSheet } from './CompanyNameSheet';
 
 export function CompanySection() {
@@ -61,6 +62,7 @@ export function CompanySection() {
               onPress={() => (isUnlocked ? lock() : askManager())}
             />
           )}
+          <ExportLedgerRow />
         </Rows>
       </Card>
     </Section>
