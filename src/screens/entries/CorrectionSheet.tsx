@@ -8,6 +8,7 @@ import { useZodForm } from '../../components/forms/useZodForm';
 import { WhenFields } from '../../components/forms/WhenFields';
 import { asRefusal } from '../../components/gates/useAttempt';
 import type { SheetProps } from '../../components/sheets/SheetHost';
+import { Text } from '../../components/Text';
 import { showToast } from '../../components/toast';
 import type { EntryView } from '../../database/entries';
 import { actionOf } from '../../domain/ledger/entries';
