@@ -38,10 +38,12 @@ export const shownActionOf = (entry: EntryView): ShownAction =>
   entry.kind === 'charge' && entry.cylinderType === 'recovery' ? 'putBack' : actionOf(entry);
 
 /** The signed lb that an entry moved, or would have moved had it not been voided. */
-export const movementOf = (entry: EntryView): Weight =>
-  entry.heading && entry.movedLb !== null
-    ? HEADING_SIGNS[entry.heading] * entry.movedLb
-    : ACTION_LOOKS[shownActionOf(entry)].sign * entry.lb;
+export function movementOf(entry: EntryView): Weight {
+  if (entry.heading && entry.movedLb !== null) return HEADING_SIGNS[entry.heading] * entry.movedLb;
+  // Deleting a cylinder that was entered by mistake writes nothing off.
+  if (entry.subkind === 'delete' && !entry.voided) return 0;
+  return ACTION_LOOKS[shownActionOf(entry)].sign * entry.lb;
+}
 
 /** On a cylinder's timeline a line names its site. Anywhere else it names its cylinder. */
 export function entryTitle(entry: EntryView, seenFrom: 'cylinder' | 'site'): string {
