@@ -60,10 +60,13 @@ export class Ledger {
   objection(): Refusal | null {
     const step = addedFault(this.original, this.fold(), entry => entry.correctsId);
     if (!step?.fault) return null;
-    const values = this.describe(step);
-    return this.added.has(step.entry.id)
-      ? { code: step.fault, values, field: this.added.get(step.entry.id) }
-      : { code: `upsets_${step.fault}`, values, field: [...this.added.values()].at(-1) };
+    const isNew = this.added.has(step.entry.id);
+    const field = isNew ? this.added.get(step.entry.id) : [...this.added.values()].at(-1);
+    return {
+      code: isNew ? step.fault : `upsets_${step.fault}`,
+      values: this.describe(step),
+      field: step.fault === 'receivedWhileHere' ? 'date' : field,
+    };
   }
 
   private describe({ entry, before, excessLb }: Step<Entry>): Refusal['values'] {

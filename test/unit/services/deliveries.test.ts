@@ -47,7 +47,10 @@ test.each([
 
 test('a cylinder that is still here cannot be received again', async () => {
   const line = { cylinderId: await phone.tag(), refrigerantId: 'r410a', grossLb: 35_00 };
-  expect(await refusalOf(phone.receive([line]))).toMatchObject({ code: 'receivedWhileHere' });
+  expect(await refusalOf(phone.receive([line]))).toMatchObject({
+    code: 'receivedWhileHere',
+    field: 'date',
+  });
 });
 
 test('a short-filled delivery is still full, unlike a jug tagged part-used', async () => {
