@@ -34,7 +34,7 @@ export function Pounds({
   }
   // On a narrow phone the unit drops beneath the figure, which itself never breaks.
   return (
-    <View accessible style={styles.hero}>
+    <View accessible role="group" aria-label={`${figure} ${unit}`} style={styles.hero}>
       <Text variant="hero" maxFontSizeMultiplier={1.1} {...look}>
         {figure}
       </Text>

@@ -8,7 +8,6 @@ import { LOCATION_ICONS } from '../../../components/records/entryWords';
 import { IdentityCard } from '../../../components/records/IdentityCard';
 import { Text } from '../../../components/Text';
 import type { CylinderView } from '../../../database/cylinders';
-import { formatWeight } from '../../../domain/weight';
 import { t } from '../../../i18n';
 import { dotted, locationName, poundsAndOunces } from '../../../i18n/words';
 
@@ -25,14 +24,14 @@ export function CylinderCard({ cylinder }: { cylinder: CylinderView }) {
         <Badge label={cylinder.refrigerantCode} />
         <StatusBadge cylinder={cylinder} />
       </Wrap>
-      <View accessible role="group" aria-label={`${formatWeight(netLb)} ${unit}`}>
-        <Pounds
-          variant="hero"
-          lb={netLb}
-          unit={unit}
-          color={cylinder.weightAlert ? 'danger' : 'text'}
-        />
-      </View>
+
+      <Pounds
+        variant="hero"
+        lb={netLb}
+        unit={unit}
+        color={cylinder.weightAlert ? 'danger' : 'text'}
+      />
+
       {netLb > 0 && (
         <Text variant="note" color="muted">
           {t('cylinders.detail.share', { held: poundsAndOunces(netLb), limitLb })}
