@@ -2,7 +2,6 @@ import sql from 'sql-template-tag';
 import type { Location } from '../domain/ledger/types';
 import { nameKey } from '../domain/text';
 import type { Db } from './connection';
-import { listRefrigerants } from './refrigerants';
 import { listSuppliers } from './suppliers';
 
 /** What the list can be narrowed to: gases that some cylinder has, and trucks and sites that hold one. */
@@ -10,13 +9,12 @@ export async function readFilterChoices(db: Db) {
   const used = await db.all<{ id: string }>(
     sql`SELECT DISTINCT refrigerantId AS id FROM cylinderStates`,
   );
-  const gases = (await listRefrigerants(db)).filter(gas => used.some(({ id }) => id === gas.id));
   const trucksAndSites = await db.all<Location>(sql`
     SELECT DISTINCT s.locationType, COALESCE(sites.name, s.locationLabel) AS locationLabel, s.locationSiteId
     FROM cylinderStates s LEFT JOIN sites ON sites.id = s.locationSiteId
     WHERE s.isOnHand = 1 AND s.locationType <> 'shop'
     ORDER BY s.locationType = 'site', sites.searchKey, length(s.locationLabel), s.locationLabel`);
-  return { hasCylinders: used.length > 0, gases, trucksAndSites };
+  return { hasCylinders: used.length > 0, gasIds: used.map(({ id }) => id), trucksAndSites };
 }
 
 export type FilterChoices = Awaited<ReturnType<typeof readFilterChoices>>;

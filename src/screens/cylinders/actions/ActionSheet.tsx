@@ -30,7 +30,7 @@ import {
 } from '../../../store/cylinderActions';
 import { useToday } from '../../../store/phone';
 
-export type ActionProps = SheetProps<never> & { cylinder: CylinderView };
+export type ActionProps = SheetProps<ActionOutcome> & { cylinder: CylinderView };
 
 type TypedWhen = ReturnType<typeof whenText>;
 
@@ -70,9 +70,9 @@ export function ActionSheet<Action extends CylinderAction, Typed extends FieldVa
   });
 
   const submission = useSubmit(form, async values => {
-    await save(requestFor(values)).unwrap();
+    const saved = await save(requestFor(values)).unwrap();
     showToast('done', words.done);
-    close();
+    close(saved);
   });
 
   const values = schema.safeParse(useWatch({ control: form.control })).data;

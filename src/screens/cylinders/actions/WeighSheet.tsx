@@ -1,8 +1,10 @@
+import { StyleSheet, View } from 'react-native';
 import { z } from 'zod';
 import { weightRule } from '../../../components/forms/fieldRules';
 import { SwitchField } from '../../../components/forms/SwitchField';
 import { UnitsSwitch, WeightField } from '../../../components/forms/WeightField';
 import { LiveResult, Notice } from '../../../components/Notice';
+import { Text } from '../../../components/Text';
 import { weightAlertOf } from '../../../domain/ledger/fold';
 import { t } from '../../../i18n';
 import { ActionSheet, type ActionProps } from './ActionSheet';
@@ -38,12 +40,18 @@ export function WeighSheet(props: ActionProps) {
     >
       {({ control, getValues, setValue }, refusal) => (
         <>
-          <UnitsSwitch />
+          <View style={styles.bookLine}>
+            <Text variant="note" color="muted" style={styles.book}>
+              {t('cylinders.actions.weigh.book', { grossLb: cylinder.grossLb })}
+            </Text>
+            <View style={styles.units}>
+              <UnitsSwitch />
+            </View>
+          </View>
           <WeightField
             control={control}
             name="grossLb"
             label={t('cylinders.actions.weigh.reading')}
-            hint={t('cylinders.actions.weigh.book', { grossLb: cylinder.grossLb })}
             autoFocus
             // A confirmation is for the reading that it was given to.
             onChangeText={() => setValue('confirmHigh', false)}
@@ -61,3 +69,9 @@ export function WeighSheet(props: ActionProps) {
     </ActionSheet>
   );
 }
+
+const styles = StyleSheet.create({
+  bookLine: { flexDirection: 'row', alignItems: 'center', gap: 12, marginBottom: -8 },
+  book: { flex: 1 },
+  units: { minWidth: 116 },
+});

@@ -10,11 +10,12 @@ import { Text } from '../../../components/Text';
 import type { CylinderView } from '../../../database/cylinders';
 import { t } from '../../../i18n';
 import { dotted, locationName, poundsAndOunces } from '../../../i18n/words';
+import { SafetyBadge } from '../../refrigerants/SafetyBadge';
 
 const NARROW_PHONE = 360;
 
 export function CylinderCard({ cylinder }: { cylinder: CylinderView }) {
-  const { netLb, limitLb, type, ownership } = cylinder;
+  const { netLb, limitLb, type, ownership, safetyClass } = cylinder;
   const { width, fontScale } = useWindowDimensions();
   const height = width / fontScale < NARROW_PHONE ? 88 : 128;
   const unit = t('cylinders.detail.net');
@@ -22,6 +23,7 @@ export function CylinderCard({ cylinder }: { cylinder: CylinderView }) {
     <IdentityCard picture={<CylinderPicture cylinder={cylinder} height={height} />}>
       <Wrap>
         <Badge label={cylinder.refrigerantCode} />
+        {safetyClass !== 'A1' && <SafetyBadge safetyClass={safetyClass} />}
         <StatusBadge cylinder={cylinder} />
       </Wrap>
 

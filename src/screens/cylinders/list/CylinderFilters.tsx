@@ -6,6 +6,7 @@ import type { Location } from '../../../domain/ledger/types';
 import { CYLINDER_STATUSES, OWNERSHIPS, type LocationType } from '../../../domain/records';
 import { t } from '../../../i18n';
 import { locationName } from '../../../i18n/words';
+import { useRefrigerantsQuery } from '../../../store/refrigerants';
 
 export interface FilterProps {
   filter: CylinderFilter;
@@ -35,10 +36,17 @@ export function CylinderFilters({
   filter,
   onChange,
 }: FilterProps & { choices: FilterChoices }) {
-  const locations = [everyPlaceOf('shop'), ...choices.trucksAndSites, ...AWAY];
+  // A value in force stays among the choices after its last cylinder has gone, so its chip still shows it.
+  const gases = (useRefrigerantsQuery().data ?? []).filter(
+    ({ id }) => choices.gasIds.includes(id) || id === filter.refrigerantId,
+  );
+  const places = [everyPlaceOf('shop'), ...choices.trucksAndSites, ...AWAY].concat(
+    filter.location ?? [],
+  );
+  const locations = new Map(places.map(place => [keyOf(place), place]));
 
-  function chooseLocation(key: string | undefined) {
-    const location = locations.find(place => keyOf(place) === key);
+  function chooseLocation(key = '') {
+    const location = locations.get(key);
     // Nothing that is away is on hand, so the starting status would hide all of it.
     onChange(location && AWAY.includes(location) ? { location, status: undefined } : { location });
   }
@@ -53,13 +61,13 @@ export function CylinderFilters({
       />
       <FilterChip
         name={t('cylinders.fields.refrigerant')}
-        options={choices.gases.map(({ id, code }) => ({ value: id, label: code }))}
+        options={gases.map(({ id, code }) => ({ value: id, label: code }))}
         value={filter.refrigerantId}
         onChange={refrigerantId => onChange({ refrigerantId })}
       />
       <FilterChip
         name={t('cylinders.fields.location')}
-        options={locations.map(place => ({ value: keyOf(place), label: locationName(place) }))}
+        options={[...locations].map(([value, place]) => ({ value, label: locationName(place) }))}
         value={filter.location && keyOf(filter.location)}
         onChange={chooseLocation}
       />
