@@ -21,6 +21,8 @@ export interface Database {
 // SQLite has no booleans, so columns are known to hold one by their names.
 const BOOLEAN_COLUMN = /^(deleted|voided|weighed|leak|disposal|(is|has)[A-Z]\w*)$/;
 
+export const isBooleanColumn = (name: string) => BOOLEAN_COLUMN.test(name);
+
 const toSqlValue = (value: unknown) =>
   (typeof value === 'boolean' ? Number(value) : (value ?? null)) as SqlValue;
 
@@ -31,7 +33,7 @@ function statementsOn(connection: SqliteConnection): Db {
       statement.values.map(toSqlValue),
     );
     for (const column of Object.keys(rows[0] ?? {})) {
-      if (BOOLEAN_COLUMN.test(column)) for (const row of rows) row[column] = Boolean(row[column]);
+      if (isBooleanColumn(column)) for (const row of rows) row[column] = Boolean(row[column]);
     }
     return rows as Result[];
   }

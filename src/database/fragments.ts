@@ -6,8 +6,8 @@ import type { Db } from './connection';
 const PAGE_SIZE = 30;
 // Each word deepens the statement, and SQLite refuses one that is 1,000 deep.
 const SEARCHED_WORDS = 50;
-// Far below SQLite's limit of 32,766 values in a statement, for the widest table.
-const ROWS_PER_INSERT = 100;
+// Within SQLite's limit of 32,766 values in a statement, for the widest table.
+const ROWS_PER_INSERT = 500;
 
 type Condition = Sql | false | null | undefined | '';
 
@@ -65,7 +65,31 @@ export async function upsert(
     `ON CONFLICT (${key}) DO UPDATE SET ${others.map(name => `${name} = excluded.${name}`).join(', ')}`,
   );
   for (let start = 0; start < rows.length; start += ROWS_PER_INSERT) {
-    const tuples = rows.slice(start, start + ROWS_PER_INSERT).map(row => join(row, ',', '(', ')'));
-    await db.run(sql`${head} ${join(tuples)} ${tail}`);
+    await db.run(sql`${head} ${tuplesOf(rows.slice(start, start + ROWS_PER_INSERT))} ${tail}`);
   }
+}
+
+/** Most cells are nulls, flags and whole numbers, which are cheaper written out than bound. */
+function tuplesOf(rows: readonly unknown[][]): Sql {
+  const texts: string[] = [];
+  const bound: unknown[] = [];
+  let text = '';
+  let separator = '(';
+  for (const row of rows) {
+    for (const cell of row) {
+      text += separator;
+      separator = ',';
+      if (cell === null || cell === undefined) {
+        text += 'NULL';
+      } else if (typeof cell === 'boolean' || Number.isSafeInteger(cell)) {
+        text += Number(cell);
+      } else {
+        texts.push(text);
+        bound.push(cell);
+        text = '';
+      }
+    }
+    separator = '),(';
+  }
+  return new Sql([...texts, `${text})`], bound);
 }

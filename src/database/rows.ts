@@ -1,9 +1,16 @@
 import sql, { raw } from 'sql-template-tag';
 import { recordSchemas, TABLES, type RecordOf, type Table } from '../domain/records';
-import type { Fields, Row } from '../domain/rows';
+import {
+  blankFields,
+  fieldsOf,
+  type Fields,
+  type FieldValue,
+  type Row,
+  type Stamp,
+} from '../domain/rows';
 import { tagKey } from '../domain/tags';
 import { searchKey } from '../domain/text';
-import type { Db } from './connection';
+import { isBooleanColumn, type Db } from './connection';
 import { upsert, valuesOf } from './fragments';
 
 const searchOver =
@@ -20,9 +27,6 @@ const KEY_COLUMNS: Partial<Record<Table, Record<string, (fields: Fields) => stri
   serviceOrders: { searchKey: searchOver('technician', 'notes') },
 };
 
-const fieldsOf = (table: Table) =>
-  Object.keys(recordSchemas[table].shape).filter(name => name !== 'id');
-
 /** A record's columns, for a SELECT in which `alias` names its table. */
 export const recordColumns = (table: Table, alias: string = table) =>
   raw(['id', ...fieldsOf(table)].map(name => `${alias}.${name}`).join(', '));
@@ -30,23 +34,32 @@ export const recordColumns = (table: Table, alias: string = table) =>
 export const readRecord = <T extends Table>(db: Db, table: T, id: string) =>
   db.get<RecordOf<T>>(sql`SELECT ${recordColumns(table)} FROM ${raw(table)} WHERE id = ${id}`);
 
-type StoredRow = Fields & {
-  id: string;
-  updatedAt: number;
-  stamps: string | null;
-  extra: string | null;
-};
+type StoredRow = [id: string, Stamp, stamps: string | null, extra: string | null, FieldValue[]];
 
+// SQLite's JSON rounds a fraction to 15 digits.
+const FRACTIONS = ['lat', 'lng'];
+
+/** A row leaves SQLite as one JSON text, which costs a third of what its cells do one by one. */
 export async function readRows(db: Db, table: Table, ids: readonly string[]): Promise<Row[]> {
-  const stored = await db.all<StoredRow>(sql`
-    SELECT ${recordColumns(table)}, updatedAt, stamps, extra FROM ${raw(table)} WHERE id IN ${valuesOf(ids)}`);
-  return stored.map(({ id, updatedAt, stamps, extra, ...fields }) => ({
-    table,
-    id,
-    fields: extra === null ? fields : { ...fields, ...(JSON.parse(extra) as Fields) },
-    updatedAt,
-    ...(stamps !== null && { stamps: JSON.parse(stamps) as Row['stamps'] }),
-  }));
+  const names = fieldsOf(table);
+  const fractions = names.filter(name => FRACTIONS.includes(name));
+  const flags = names.filter(isBooleanColumn);
+  const json = `json_array(id, updatedAt, stamps, extra, json_array(${names.join()})) AS json`;
+  const stored = await db.all<Fields & { json: string }>(
+    sql`SELECT ${raw([json, ...fractions].join())} FROM ${raw(table)} WHERE id IN ${valuesOf(ids)}`,
+  );
+
+  const blank = blankFields(table);
+  return stored.map(cells => {
+    const [id, updatedAt, stamps, extra, values] = JSON.parse(cells.json) as StoredRow;
+    const fields = extra === null ? { ...blank } : { ...blank, ...(JSON.parse(extra) as Fields) };
+    names.forEach((name, index) => (fields[name] = values[index] ?? null));
+    for (const name of flags) fields[name] = Boolean(fields[name]);
+    for (const name of fractions) fields[name] = cells[name] ?? null;
+    const row: Row = { table, id, fields, updatedAt };
+    if (stamps !== null) row.stamps = JSON.parse(stamps) as Row['stamps'];
+    return row;
+  });
 }
 
 export type RowKey = Pick<Row, 'table' | 'id'>;

@@ -1,4 +1,4 @@
-import type { RecordOf, Table } from './records';
+import { recordSchemas, type RecordOf, type Table } from './records';
 
 export type FieldValue = string | number | boolean | null;
 export type Fields = Record<string, FieldValue>;
@@ -21,6 +21,12 @@ export interface Row {
 export const OLDEST_STAMP: Stamp = 0;
 
 export const stampOf = (row: Row, field: string): Stamp => row.stamps?.[field] ?? row.updatedAt;
+
+export const fieldsOf = (table: Table) =>
+  Object.keys(recordSchemas[table].shape).filter(name => name !== 'id');
+
+export const blankFields = (table: Table): Fields =>
+  Object.fromEntries(fieldsOf(table).map(name => [name, null]));
 
 export const keyOf = ({ table, id }: Pick<Row, 'table' | 'id'>) => `${table}/${id}`;
 

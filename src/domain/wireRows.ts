@@ -1,26 +1,27 @@
 import { z } from 'zod';
 import { UNUSED_ENTRY_FIELDS } from './ledger/entries';
 import { recordSchemas, TABLES } from './records';
-import type { Fields, Row } from './rows';
+import { blankFields, type Fields, type Row } from './rows';
 import { isStorable, TEXT_LIMITS } from './text';
 
 /** A row as it travels and as the server keeps it: a transaction leaves out its unused fields. */
 export type WireRow = Row;
 
-const UNUSED: Fields = UNUSED_ENTRY_FIELDS;
+// It has a slot for every field, since filling a copy's slots is far quicker than adding them.
+const BLANK_ENTRY: Fields = { ...blankFields('transactions'), ...UNUSED_ENTRY_FIELDS };
 
 export function packRow(row: Row): WireRow {
   if (row.table !== 'transactions') return row;
   const fields: Fields = {};
   for (const field in row.fields) {
     const value = row.fields[field] ?? null;
-    if (value !== UNUSED[field]) fields[field] = value;
+    if (value !== BLANK_ENTRY[field]) fields[field] = value;
   }
   return { ...row, fields };
 }
 
 export const unpackRow = (row: WireRow): Row =>
-  row.table === 'transactions' ? { ...row, fields: { ...UNUSED, ...row.fields } } : row;
+  row.table === 'transactions' ? { ...row, fields: { ...BLANK_ENTRY, ...row.fields } } : row;
 
 const stamp = z.int().min(0);
 const fieldName = z

@@ -102,10 +102,13 @@ export class SyncEngine {
   }
 
   private readonly onSave = (changeId: string): void => {
+    // It may have mended what a change was rejected for.
+    const queued =
+      this.status.rejected > 0
+        ? this.queue.rebuild({ withRejected: true })
+        : this.queue.add(changeId);
     // The save is safe whatever happens here: its pending mark will queue it again.
-    void Promise.allSettled([this.queue.add(changeId), this.recount()]).then(() =>
-      this.emit('queued'),
-    );
+    void Promise.allSettled([queued, this.recount()]).then(() => this.emit('queued'));
   };
 
   private async runWhileWanted(): Promise<void> {

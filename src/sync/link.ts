@@ -16,6 +16,9 @@ import {
 /** The server has forgotten something that it told this phone. */
 export class ServerWasRestored extends Error {}
 
+/** A request leaves, and the screen draws, only when the thread is let go. */
+export const letRequestLeave = () => new Promise<void>(resolve => setTimeout(resolve, 0));
+
 /** How many rows one request carries: fewer on a signal too weak for a full one. */
 export class Portion {
   rows: number = SYNC_LIMITS.rowsPerPage;

@@ -3,7 +3,7 @@ import { mergePulled, refoldSomeStale } from '../database/pulled';
 import { finishJoining } from '../database/syncState';
 import type { PulledPage, PullRequest } from '../domain/wire';
 import { failedWith, SyncFailure } from './client';
-import type { Link } from './link';
+import { letRequestLeave, type Link } from './link';
 
 export interface PullWatcher {
   /** From 0 to 1, during a pull that began from nothing. */
@@ -22,7 +22,7 @@ export async function pullAll(link: Link, watcher: PullWatcher): Promise<void> {
         ? fetchPage(link, { since: page.since, seen: page.serverTime })
         : null;
       next?.catch(() => undefined);
-      if (next) await letOthersRun();
+      if (next) await letRequestLeave();
       if (await storePage(link, page)) hasNews = true;
       await turnPage(link, page, watcher);
       page = await next;
@@ -31,9 +31,6 @@ export async function pullAll(link: Link, watcher: PullWatcher): Promise<void> {
     if ((await refoldStale(link.journal.database)) || hasNews) watcher.onRecords();
   }
 }
-
-/** A request leaves, and the screen draws, only when the thread is let go. */
-const letOthersRun = () => new Promise<void>(resolve => setTimeout(resolve, 0));
 
 async function fetchPage(link: Link, { since, seen }: Omit<PullRequest, 'limit'>) {
   try {

@@ -2,11 +2,13 @@ import type { Db } from '../database/connection';
 import { clearPending, markRejected, readPending, type PendingChange } from '../database/pending';
 import { writeRows } from '../database/rows';
 import { lowerFutureStamps, type Stamp } from '../domain/rows';
-import type { Rejection } from '../domain/wire';
+import type { Receipt } from '../domain/wire';
 import { packRow } from '../domain/wireRows';
 import { failedWith } from './client';
-import type { Link } from './link';
+import { letRequestLeave, type Link } from './link';
 import type { ChangeQueue } from './queue';
+
+type Answer = Pick<Receipt, 'rejected' | 'wallTime'>;
 
 /** Sends until nothing is left but what the server rejects. */
 export async function pushAll(
@@ -14,45 +16,53 @@ export async function pushAll(
   queue: ChangeQueue,
   afterEach: () => Promise<void>,
 ): Promise<void> {
-  const { database } = link.journal;
+  const { journal, pushPortion } = link;
   const lowered = new Set<string>();
-  for (;;) {
-    const mostRows = link.pushPortion.rows;
-    const ids = await queue.next(mostRows);
-    if (ids.length === 0) return;
-    const changes = await database.read(db => readPending(db, ids, mostRows));
-    if (changes.length === 0) {
-      await queue.drop(ids);
-      continue;
-    }
 
-    const answer = await send(link, changes);
+  async function readAhead(sent: PendingChange[]): Promise<PendingChange[]> {
+    if (queue.length <= sent.length) return [];
+    await letRequestLeave();
+    return queue.after(sent, pushPortion.rows);
+  }
+
+  let ahead: PendingChange[] = [];
+  for (;;) {
+    const changes = ahead.length > 0 ? ahead : await queue.first(pushPortion.rows);
+    if (changes.length === 0) return;
+    const [answer, following] = await Promise.all([send(link, changes), readAhead(changes)]);
+    ahead = answer ? following : [];
     if (!answer) continue;
-    const reasons = new Map(answer.rejected.map(({ id, reason }) => [id, reason]));
-    const sent = changes.map(change => change.id);
-    // Once only, so that a server that refuses every stamp cannot keep the phone sending.
-    const toRetry = new Set(
-      sent.filter(id => reasons.get(id) === 'futureStamp' && !lowered.has(id)),
-    );
-    await database.write(async db => {
-      await clearPending(
-        db,
-        sent.filter(id => !reasons.has(id)),
-      );
-      for (const [id, reason] of reasons) if (!toRetry.has(id)) await markRejected(db, id, reason);
-      if (toRetry.size > 0) await lowerStamps(db, [...toRetry], answer.wallTime);
-    });
-    for (const id of toRetry) lowered.add(id);
-    await queue.drop(sent.filter(id => !toRetry.has(id)));
+    await queue.drop(await journal.database.write(db => settle(db, changes, answer, lowered)));
     await afterEach();
   }
 }
 
+/** Records the server's answer, and gives the ids of the changes that need not go again. */
+async function settle(db: Db, sent: PendingChange[], answer: Answer, lowered: Set<string>) {
+  const reasons = new Map(answer.rejected.map(({ id, reason }) => [id, reason]));
+  const accepted: string[] = [];
+  const rejected: string[] = [];
+  const toLower: string[] = [];
+  for (const { id } of sent) {
+    const reason = reasons.get(id);
+    if (!reason) {
+      accepted.push(id);
+    } else if (reason === 'futureStamp' && !lowered.has(id)) {
+      // Once only, so that a server that refuses every stamp cannot keep the phone sending.
+      lowered.add(id);
+      toLower.push(id);
+    } else {
+      rejected.push(id);
+      await markRejected(db, id, reason);
+    }
+  }
+  await clearPending(db, accepted);
+  if (toLower.length > 0) await lowerStamps(db, toLower, answer.wallTime);
+  return [...accepted, ...rejected];
+}
+
 /** Gives null if the changes should go again, fewer at a time. */
-async function send(
-  link: Link,
-  changes: PendingChange[],
-): Promise<{ rejected: Rejection[]; wallTime: Stamp } | null> {
+async function send(link: Link, changes: PendingChange[]): Promise<Answer | null> {
   try {
     const receipt = link.heard(
       await link.client.push({

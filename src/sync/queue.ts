@@ -1,4 +1,4 @@
-import { listPendingIds } from '../database/pending';
+import { listPendingIds, readPending, type PendingChange } from '../database/pending';
 import type { Journal } from '../services/journal';
 import { storedQueue } from './stored';
 
@@ -21,10 +21,25 @@ export class ChangeQueue {
     if (withRejected || ids.length > 0) await this.store(ids);
   }
 
-  /** Empty only when nothing but rejected changes is left. */
-  async next(most: number): Promise<string[]> {
-    if (this.ids.length === 0) await this.rebuild({ withRejected: false });
-    return this.ids.slice(0, most);
+  /** The oldest changes that fit. Empty only when nothing but rejected ones is left. */
+  async first(mostRows: number): Promise<PendingChange[]> {
+    for (;;) {
+      if (this.ids.length === 0) await this.rebuild({ withRejected: false });
+      const ids = this.ids.slice(0, mostRows);
+      const changes = await this.read(ids, mostRows);
+      if (ids.length === 0 || changes.length > 0) return changes;
+      await this.drop(ids);
+    }
+  }
+
+  /** As `first`, while `sent` is still on its way. */
+  after(sent: readonly PendingChange[], mostRows: number): Promise<PendingChange[]> {
+    const away = new Set(sent.map(change => change.id));
+    return this.read(this.ids.filter(id => !away.has(id)).slice(0, mostRows), mostRows);
+  }
+
+  get length(): number {
+    return this.ids.length;
   }
 
   async add(id: string): Promise<void> {
@@ -34,6 +49,10 @@ export class ChangeQueue {
   drop(ids: readonly string[]): Promise<void> {
     const dropped = new Set(ids);
     return this.store(this.ids.filter(id => !dropped.has(id)));
+  }
+
+  private async read(ids: string[], mostRows: number): Promise<PendingChange[]> {
+    return ids.length === 0 ? [] : this.journal.database.read(db => readPending(db, ids, mostRows));
   }
 
   private store(ids: string[]): Promise<void> {
