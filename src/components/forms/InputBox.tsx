@@ -36,6 +36,9 @@ export function InputBox({
   const box = useBoxStyles();
   const colors = useColors();
   const [focused, setFocused] = useState(false);
+  // Selecting comes a moment after the focus, so in a blank box it would take the first digit typed.
+  const [hadText, setHadText] = useState(false);
+  if (!focused && hadText !== !!input.value) setHadText(!!input.value);
   return (
     <View style={[box.box, focused && box.focused, invalid && box.invalid]}>
       {adornment(before)}
@@ -44,6 +47,7 @@ export function InputBox({
         cursorColor={colors.primary}
         autoComplete="off"
         {...input}
+        selectTextOnFocus={input.selectTextOnFocus && hadText}
         onFocus={event => {
           setFocused(true);
           onFocus?.(event);
