@@ -1,8 +1,8 @@
 import { useRef, type RefObject } from 'react';
 import type { FocusEvent, ScrollView, ScrollViewProps, View, ViewProps } from 'react-native';
 
-// Room for a line of hint or error.
-const MARGIN_BELOW_FOCUSED = 36;
+// Room for a hint, an error or a live result.
+const MARGIN_BELOW_FOCUSED = 68;
 
 /** Keeps the field being typed in above the keyboard, which rises only after it is focused. */
 export function useFocusInSight(
