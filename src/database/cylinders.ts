@@ -49,6 +49,7 @@ export interface CylinderFilter {
   search?: string;
   /** Without one, every cylinder that is not deleted. */
   status?: CylinderStatus | 'onHand' | 'away' | 'deleted';
+  exceptStatus?: CylinderStatus;
   refrigerantId?: string;
   ownership?: Ownership;
   /** One with no label stands for every place of its type. */
@@ -79,6 +80,7 @@ const isAt = ({ locationType, locationLabel, locationSiteId }: Location) =>
 const passes = ({
   search,
   status,
+  exceptStatus,
   refrigerantId,
   ownership,
   location,
@@ -86,6 +88,7 @@ const passes = ({
 }: CylinderFilter) =>
   allOf(
     hasStatus(status),
+    exceptStatus && sql`s.status <> ${exceptStatus}`,
     refrigerantId && sql`s.refrigerantId = ${refrigerantId}`,
     ownership && sql`c.ownership = ${ownership}`,
     location && isAt(location),

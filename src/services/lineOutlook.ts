@@ -1,6 +1,6 @@
 import { compareMoments, type Moment } from '../domain/ledger/entries';
 import { matchingGap, type When } from '../domain/ledger/timing';
-import type { CylinderState } from '../domain/ledger/types';
+import type { CylinderState, Heading } from '../domain/ledger/types';
 import type { Weight } from '../domain/weight';
 import { Change } from './change';
 import type { Journal } from './journal';
@@ -38,6 +38,7 @@ export interface LineOutlook {
   isBeforeTagging: boolean;
   result: {
     lb: Weight;
+    heading: Heading;
     after: CylinderState;
     /** How far the scale's "before" was from the book. */
     unaccountedLb: Weight;
@@ -125,7 +126,7 @@ async function tryLine(change: Change, context: LineContext, line: DraftLine, fi
   const first = withoutLine.steps[0]?.entry;
 
   const entry = await addLine(change, context, placed, line, field);
-  const { after, unaccountedLb } = ledger.stepOf(entry);
+  const { heading, after, unaccountedLb } = ledger.stepOf(entry);
   const weighing = matchingGap(
     withoutLine,
     moment,
@@ -141,6 +142,6 @@ async function tryLine(change: Change, context: LineContext, line: DraftLine, fi
     switchedTo: gas.id === heldGas.id ? null : gas.code,
     isDotExpired: needsExpiryConfirmation(placed, kind),
     isBeforeTagging: first?.subkind === 'opening' && compareMoments(moment, first) < 0,
-    result: measure && { lb: entry.lb, after, unaccountedLb, gap },
+    result: measure && heading && { lb: entry.lb, heading, after, unaccountedLb, gap },
   };
 }

@@ -27,8 +27,8 @@ const workplaceOf = ({ database }: Journal, { orderId, siteId = '', equipmentId 
 
 export const {
   useOrderFormStartQuery,
-  useContinuedOrderQuery,
   useLineOutlooksQuery,
+  useLazyScaleReadingQuery,
   useOrderDraftQuery,
   useKeepOrderDraftMutation,
   useDiscardOrderDraftMutation,
@@ -43,13 +43,18 @@ export const {
       })),
       keepUnusedDataFor: 0,
     }),
-    continuedOrder: build.query(reading((db, id: string) => readRecord(db, 'serviceOrders', id))),
     lineOutlooks: build.query(
       asking(async (journal, draft: DraftOrder) =>
         (await foreseeLines(journal, draft)).map((outlook, index) => ({
           ...outlook,
           line: draft.lines[index],
         })),
+      ),
+    ),
+    scaleReading: build.query(
+      reading(
+        async (db, entryId: string) =>
+          (await readRecord(db, 'transactions', entryId))?.afterGrossLb,
       ),
     ),
     orderDraft: build.query(asking(readOrderDraft)),

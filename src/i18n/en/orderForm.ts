@@ -8,6 +8,7 @@ export const orderForm = {
   closed: 'Service order closed',
   needsLine: 'Scan or choose a cylinder, or keep the order open.',
   noLongerOpen: 'This order is no longer open, so these lines will be saved as a new one.',
+  notChecked: 'The lines couldn’t be checked against the journal. What you typed is kept.',
   keepOpen: 'Keep open',
   keepOpenHint: 'More lines can be added later',
   addLine: 'Add another line',
@@ -16,7 +17,7 @@ export const orderForm = {
     siteDetail: 'Where the work is done',
     needsSite: 'Choose the site that this work was done at.',
     chooseEquipment: 'Choose or add equipment',
-    equipmentDetail: 'Optional. Leaks are tracked by equipment.',
+    equipmentDetail: 'Optional, to track its leaks',
     dayAndDate: '{{day}}, {{date}}',
     when: 'Date and time',
     addNotes: 'add notes',
@@ -36,6 +37,8 @@ export const orderForm = {
     scanAnother: 'Scan another cylinder',
     left: '{{lb, lb}} left',
     room: 'room for {{lb, lb}}',
+    stopAt: 'Stop at {{reading}} on the scale',
+    pounds: '{{lb, lb}}',
     measureBy: 'How it was measured',
     scale: 'Before and after',
     amount: 'Amount',
@@ -49,19 +52,16 @@ export const orderForm = {
   },
 
   result: {
-    charged: '{{lb, lb}} charged',
-    putBack: '{{lb, lb}} put back',
-    recovered: '{{lb, lb}} recovered',
+    moved: '{{lb, lb}} {{how}}',
     left: '{{lb, lb}} will be left',
     room: '{{lb, lb}} of room left',
-    stopAt: 'Stop at {{lb, lb}} on the scale',
-    awaiting_scale: 'Type what the scale reads afterwards',
-    awaiting_amount: 'Type how much gas was moved',
+    awaiting_scale: 'Waiting for the scale’s reading',
+    awaiting_amount: 'Waiting for the amount',
   },
 
   notice: {
     putBack:
-      'This is recovered gas. It may only go back into the same owner’s equipment (40 CFR 82.156(h)).',
+      'This is recovered gas. It may only go back into the same owner’s equipment (40\u00a0CFR\u00a082.156(h)).',
     dotExpired:
       'The DOT test on {{tag}} expired on {{date, day}}. It must be retested before it is filled.',
     confirmExpired: 'It was filled anyway',
@@ -89,7 +89,14 @@ export const orderForm = {
     undo: 'Undo',
   },
 
-  total: { name: 'Total', none: 'No lines', charge: 'lb charged', recover: 'lb recovered' },
+  weighedAfter: {
+    title: 'Was the charge already made?',
+    body: 'If the gas had left the cylinder when you weighed it, that reading becomes this line’s After.',
+    confirm: 'Already made',
+    cancel: 'Not yet',
+  },
+
+  total: { name: 'Total', none: 'No lines', unit: 'lb {{how}}' },
 
   draft: {
     title: 'Unfinished service order',

@@ -88,7 +88,7 @@ export const pickers = {
     which: 'Which {{tag}}?',
     whichBody: 'Two phones gave this tag to different cylinders. A manager can retag one of them.',
     unknown: 'No cylinder has the tag {{tag}}.',
-    none: { title: 'No cylinder fits', body: 'Scan its tag, or tag a new cylinder first.' },
+    none: { title: 'No cylinder fits', body: 'Look under All cylinders, or tag a new one first.' },
   },
   place: { label: 'Location', truck: 'Truck name', truckPlaceholder: 'Its number or its driver' },
   when: { date: 'Date', time: 'Time', now: 'Now', endOfDay: 'End of day' },

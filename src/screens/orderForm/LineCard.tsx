@@ -4,10 +4,12 @@ import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/buttons/Button';
 import { GlyphButton } from '../../components/buttons/GlyphButton';
 import { Segmented } from '../../components/buttons/Segmented';
+import { Field } from '../../components/forms/Field';
 import { SwitchField } from '../../components/forms/SwitchField';
 import { Card, Split } from '../../components/layout';
+import { useConfirmDiscard } from '../../components/sheets/ConfirmSheet';
 import { useOpenSheet } from '../../components/sheets/SheetHost';
-import type { CylinderView } from '../../database/cylinders';
+import type { CylinderFilter, CylinderView } from '../../database/cylinders';
 import { MIXED_ID } from '../../domain/refrigerants';
 import { t } from '../../i18n';
 import type { LineText, OrderText } from '../../services/orderDraft';
@@ -17,13 +19,20 @@ import { useScanCylinder } from '../scan/useFindCylinder';
 import { LineCylinder } from './LineCylinder';
 import { LineResult } from './LineResult';
 import { LineWeights } from './LineWeights';
-import { NO_ANSWERS, NO_READINGS } from './orderText';
+import { hasTypedWeights, NO_ANSWERS } from './orderText';
 import type { Line } from './useLines';
 
 const KINDS = (['charge', 'recover'] as const).map(value => ({
   value,
   label: t(`orderForm.line.${value}`),
 }));
+
+const suggestedFor = ({ kind, asMixed }: LineText, refrigerantId?: string): CylinderFilter => ({
+  status: 'onHand',
+  exceptStatus: kind === 'recover' ? 'full' : 'empty',
+  isRecovery: kind === 'recover',
+  refrigerantId: asMixed ? MIXED_ID : refrigerantId,
+});
 
 interface LineCardProps extends Line {
   /** The gas that the order's equipment takes. */
@@ -39,6 +48,7 @@ export function LineCard({ refrigerantId, isNext, isRefused, onRemove, ...line }
   const { index, text, outlook } = line;
   const { control, getValues, setValue, clearErrors } = useFormContext<OrderText>();
   const openSheet = useOpenSheet();
+  const confirmDiscard = useConfirmDiscard();
   const scanCylinder = useScanCylinder();
   const cylinder = useCylinderQuery(text.cylinderId ?? skipToken).currentData;
   const path = `lines.${index}` as const;
@@ -50,21 +60,13 @@ export function LineCard({ refrigerantId, isNext, isRefused, onRemove, ...line }
   }
 
   function take(chosen: CylinderView | undefined) {
-    if (chosen && chosen.id !== text.cylinderId)
-      edit({ ...NO_ANSWERS, ...NO_READINGS, cylinderId: chosen.id });
+    if (!chosen || chosen.id === text.cylinderId) return;
+    const beforeSource = text.beforeSource === 'typed' ? 'typed' : 'book';
+    edit({ ...NO_ANSWERS, beforeSource, cylinderId: chosen.id });
   }
   const scan = () => scanCylinder().then(take);
-
-  async function pick() {
-    const { kind, asMixed } = getValues(path);
-    const gas = asMixed ? MIXED_ID : refrigerantId;
-    const filter = {
-      status: 'onHand',
-      isRecovery: kind === 'recover',
-      refrigerantId: gas,
-    } as const;
-    take(await openSheet(CylinderPicker, { filter }));
-  }
+  const pick = () =>
+    openSheet(CylinderPicker, { filter: suggestedFor(getValues(path), refrigerantId) }).then(take);
 
   const parts = cylinder && outlook && { ...line, outlook, cylinder, edit };
   const flag = text.kind === 'charge' ? 'leak' : 'disposal';
@@ -86,20 +88,24 @@ export function LineCard({ refrigerantId, isNext, isRefused, onRemove, ...line }
               color="muted"
               edge="end"
               label={t('orderForm.line.remove', { number })}
-              onPress={onRemove}
+              onPress={async () =>
+                (!hasTypedWeights(text) || (await confirmDiscard())) && onRemove()
+              }
             />
           )}
         </View>
         {(text.cylinderId === null || cylinder === null) && (
-          <Split least={150}>
-            <Button kind="secondary" title={t('orderForm.line.choose')} onPress={pick} />
-            <Button
-              kind="secondary"
-              icon="barcode-scan"
-              title={t('orderForm.line.scan')}
-              onPress={scan}
-            />
-          </Split>
+          <Field error={isRefused ? t('orderForm.needsLine') : undefined}>
+            <Split least={150}>
+              <Button kind="secondary" title={t('orderForm.line.choose')} onPress={pick} />
+              <Button
+                kind="secondary"
+                icon="barcode-scan"
+                title={t('orderForm.line.scan')}
+                onPress={scan}
+              />
+            </Split>
+          </Field>
         )}
         {parts && (
           <>

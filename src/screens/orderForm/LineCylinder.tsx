@@ -2,17 +2,21 @@ import { useFormContext } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 import { GlyphButton } from '../../components/buttons/GlyphButton';
 import { TextButton } from '../../components/buttons/TextButton';
+import { useRevealOnFailedSave } from '../../components/forms/Field';
 import { SwitchField } from '../../components/forms/SwitchField';
+import { Icon } from '../../components/Icon';
 import { Row } from '../../components/lists/Row';
 import { Notice } from '../../components/Notice';
 import { CylinderPicture } from '../../components/records/CylinderRow';
+import { Text } from '../../components/Text';
 import { isOnHand } from '../../domain/fill';
 import type { CylinderState } from '../../domain/ledger/types';
 import { MIXED_ID } from '../../domain/refrigerants';
+import type { Weight } from '../../domain/weight';
 import { t } from '../../i18n';
-import { dotted } from '../../i18n/words';
+import { dotted, poundsAndOunces, refusalMessage } from '../../i18n/words';
 import type { OrderText } from '../../services/orderDraft';
-import { RefusalNotice } from './RefusalNotice';
+import { usePreferences } from '../../store/phone';
 import type { LineProps } from './useLines';
 
 interface LineCylinderProps extends LineProps {
@@ -25,6 +29,19 @@ function levelWords({ status, netLb, limitLb }: CylinderState, isFilling: boolea
   return isFilling
     ? t('orderForm.line.room', { lb: Math.max(limitLb - netLb, 0) })
     : t('orderForm.line.left', { lb: netLb });
+}
+
+function StopAt({ lb }: { lb: Weight }) {
+  const inOunces = usePreferences().weightUnits === 'lbOz';
+  const reading = inOunces ? poundsAndOunces(lb) : t('orderForm.line.pounds', { lb });
+  return (
+    <View style={styles.stop}>
+      <Icon name="scale" size={20} color="warning" />
+      <Text variant="label" color="warning" style={styles.wide}>
+        {t('orderForm.line.stopAt', { reading })}
+      </Text>
+    </View>
+  );
 }
 
 /** The ways out when the gas being recovered is not the cylinder's. */
@@ -58,7 +75,8 @@ function OtherGasWays({ text, outlook, cylinder, edit, onPick }: LineCylinderPro
 export function LineCylinder(props: LineCylinderProps) {
   const { index, text, outlook, cylinder, edit, onPick, onScan } = props;
   const { control } = useFormContext<OrderText>();
-  const { refusal, isUnfit, switchedTo } = outlook;
+  const { refusal, isUnfit, switchedTo, stopAtLb } = outlook;
+  const view = useRevealOnFailedSave(isUnfit);
   const { tag, type, dotExpiry } = cylinder;
   const state = outlook.book ?? cylinder;
   const isRecovery = text.kind === 'recover';
@@ -68,8 +86,8 @@ export function LineCylinder(props: LineCylinderProps) {
 
   return (
     <>
-      <View style={styles.line}>
-        <View style={styles.cylinder}>
+      <View ref={view} collapsable={false} style={styles.line}>
+        <View style={styles.wide}>
           <Row
             leading={<CylinderPicture cylinder={{ ...state, type }} />}
             title={tag}
@@ -99,10 +117,10 @@ export function LineCylinder(props: LineCylinderProps) {
         </Notice>
       )}
       {isUnfit && refusal && (
-        <RefusalNotice refusal={refusal}>
+        <Notice tone="danger" text={refusalMessage(refusal)}>
           <OtherGasWays {...props} />
           <TextButton title={t('orderForm.way.another')} onPress={onPick} />
-        </RefusalNotice>
+        </Notice>
       )}
       {!isUnfit && !isRecovery && type === 'recovery' && (
         <Notice tone="warning" text={t('orderForm.notice.putBack')} />
@@ -121,6 +139,7 @@ export function LineCylinder(props: LineCylinderProps) {
       {!isUnfit && outlook.isBeforeTagging && (
         <Notice text={t('orderForm.notice.beforeTagging', { tag })} />
       )}
+      {!isUnfit && isRecovery && stopAtLb !== null && <StopAt lb={stopAtLb} />}
     </>
   );
 }
@@ -128,5 +147,6 @@ export function LineCylinder(props: LineCylinderProps) {
 const styles = StyleSheet.create({
   // A row brings its own space above and below, which the card's gaps already give.
   line: { flexDirection: 'row', alignItems: 'center', gap: 4, marginVertical: -10 },
-  cylinder: { flex: 1 },
+  stop: { flexDirection: 'row', alignItems: 'center', gap: 8 },
+  wide: { flex: 1 },
 });

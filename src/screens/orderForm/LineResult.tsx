@@ -4,9 +4,11 @@ import { figureText } from '../../components/forms/fieldRules';
 import { LiveResult, Notice } from '../../components/Notice';
 import { formatTime } from '../../domain/calendar';
 import { t } from '../../i18n';
+import { refusalMessage } from '../../i18n/words';
 import type { LineOutlook } from '../../services/lineOutlook';
 import type { Refusal } from '../../services/refusal';
-import { RefusalNotice } from './RefusalNotice';
+import { headingWord } from './OrderTotal';
+import { OverchargeWays } from './OverchargeWays';
 import type { LineProps } from './useLines';
 
 // Longer than a gloved thumb takes from one digit to the next.
@@ -21,40 +23,29 @@ function useHasPaused(typed: string) {
   return settled === typed;
 }
 
-function WaysOut({ refusal, text, cylinder, edit }: LineProps & { refusal: Refusal }) {
-  const { code, values } = refusal;
-  if (code === 'swapped_charge' || code === 'swapped_recover') {
-    const swapped = { before: text.after, after: text.before, beforeSource: 'typed' } as const;
-    return <TextButton title={t('orderForm.way.swap')} onPress={() => edit(swapped)} />;
-  }
-  if (code !== 'belowZero') return null;
-
-  const lb = Number(values.allowedLb);
-  const emptied =
-    text.measureBy === 'scale'
-      ? { after: figureText(cylinder.tareLb) }
-      : { amount: figureText(lb) };
-  return (
-    <>
-      {lb > 0 && (
-        <TextButton title={t('orderForm.way.useRemaining', { lb })} onPress={() => edit(emptied)} />
-      )}
-    </>
-  );
+function WaysOut(props: LineProps & { refusal: Refusal }) {
+  const {
+    refusal: { code },
+    text,
+    edit,
+  } = props;
+  if (code === 'belowZero') return <OverchargeWays {...props} />;
+  if (code !== 'swapped_charge' && code !== 'swapped_recover') return null;
+  const swapped = { before: text.after, after: text.before, beforeSource: 'typed' } as const;
+  return <TextButton title={t('orderForm.way.swap')} onPress={() => edit(swapped)} />;
 }
 
 type Result = NonNullable<LineOutlook['result']>;
 
-function Figures({ result: { lb, after }, text, cylinder }: LineProps & { result: Result }) {
-  return text.kind === 'recover' ? (
+function Figures({ lb, heading, after }: Result) {
+  return (
     <LiveResult
-      result={t('orderForm.result.recovered', { lb })}
-      detail={t('orderForm.result.room', { lb: after.limitLb - after.netLb })}
-    />
-  ) : (
-    <LiveResult
-      result={t(`orderForm.result.${cylinder.type === 'recovery' ? 'putBack' : 'charged'}`, { lb })}
-      detail={t('orderForm.result.left', { lb: after.netLb })}
+      result={t('orderForm.result.moved', { lb, how: headingWord(heading) })}
+      detail={
+        heading === 'recovered'
+          ? t('orderForm.result.room', { lb: after.limitLb - after.netLb })
+          : t('orderForm.result.left', { lb: after.netLb })
+      }
     />
   );
 }
@@ -107,18 +98,16 @@ export function LineResult({ isRefused, ...line }: LineProps & { isRefused: bool
     if (isUnfit) return null;
     if (refusal && (hasPaused || isRefused)) {
       return (
-        <RefusalNotice refusal={refusal} tone={isRefused ? 'danger' : 'warning'}>
+        <Notice tone={isRefused ? 'danger' : 'warning'} text={refusalMessage(refusal)}>
           <WaysOut {...line} refusal={refusal} />
-        </RefusalNotice>
+        </Notice>
       );
     }
     if (refusal || !result)
-      return (
-        <LiveResult tone="neutral" result={t(`orderForm.result.awaiting_${text.measureBy}`)} />
-      );
+      return <LiveResult result={t(`orderForm.result.awaiting_${text.measureBy}`)} />;
     return (
       <>
-        <Figures {...line} result={result} />
+        <Figures {...result} />
         <Gaps {...line} result={result} />
       </>
     );

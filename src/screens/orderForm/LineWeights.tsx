@@ -2,10 +2,9 @@ import { useEffect, useEffectEvent, useRef } from 'react';
 import { useFormContext } from 'react-hook-form';
 import { StyleSheet, View, type TextInput } from 'react-native';
 import { Segmented } from '../../components/buttons/Segmented';
+import { useRevealOnFailedSave } from '../../components/forms/Field';
 import { figureText } from '../../components/forms/fieldRules';
 import { UnitsSwitch, WeightField, WeightPair } from '../../components/forms/WeightField';
-import { Icon } from '../../components/Icon';
-import { Text } from '../../components/Text';
 import { t } from '../../i18n';
 import type { LineText, OrderText } from '../../services/orderDraft';
 import { useSavePreferencesMutation } from '../../store/phone';
@@ -47,7 +46,8 @@ export function LineWeights({ isNext, ...line }: LineProps & { isNext: boolean }
   const [savePreferences] = useSavePreferencesMutation();
   const lastWeight = useFocusWhenNext(line, isNext);
   useBookWeight(line);
-  const { book, stopAtLb } = outlook;
+  const { book, refusal } = outlook;
+  const view = useRevealOnFailedSave(refusal !== null);
 
   function measure(measureBy: LineText['measureBy']) {
     edit({ measureBy });
@@ -56,7 +56,7 @@ export function LineWeights({ isNext, ...line }: LineProps & { isNext: boolean }
 
   return (
     <>
-      <View style={styles.switches}>
+      <View ref={view} collapsable={false} style={styles.switches}>
         <View style={styles.measure}>
           <Segmented
             label={t('orderForm.line.measureBy')}
@@ -97,14 +97,6 @@ export function LineWeights({ isNext, ...line }: LineProps & { isNext: boolean }
           label={t('orderForm.line.amount')}
         />
       )}
-      {text.kind === 'recover' && !outlook.isUnfit && stopAtLb !== null && (
-        <View style={styles.stop}>
-          <Icon name="scale" size={20} color="warning" />
-          <Text variant="label" color="warning" style={styles.stopWords}>
-            {t('orderForm.result.stopAt', { lb: stopAtLb })}
-          </Text>
-        </View>
-      )}
     </>
   );
 }
@@ -113,6 +105,4 @@ const styles = StyleSheet.create({
   switches: { flexDirection: 'row', flexWrap: 'wrap', gap: 8 },
   measure: { flexGrow: 3, flexShrink: 1 },
   units: { flexGrow: 1 },
-  stop: { flexDirection: 'row', alignItems: 'center', gap: 8 },
-  stopWords: { flex: 1 },
 });

@@ -2,6 +2,7 @@ import { skipToken } from '@reduxjs/toolkit/query/react';
 import { useEffect, useRef, useState } from 'react';
 import { useFieldArray, useWatch } from 'react-hook-form';
 import { Button } from '../../components/buttons/Button';
+import { TextButton } from '../../components/buttons/TextButton';
 import { FormScreen } from '../../components/forms/FormScreen';
 import { SwitchField } from '../../components/forms/SwitchField';
 import { useZodForm } from '../../components/forms/useZodForm';
@@ -45,12 +46,11 @@ export function OrderEditor({ start, isResumed }: OrderEditorProps) {
   const { control } = form;
   const { append, remove } = useFieldArray({ control, name: 'lines' });
   const text = useWatch({ control, compute: (typed: OrderText) => typed });
-  const lines = useLines(text);
+  const { lines, retry } = useLines(text);
   const equipment = useEquipmentQuery(text.equipmentId ?? skipToken).currentData;
   const workplace = useWorkplace(form, lines[0], isResumed);
   const discardDraft = useKeptDraft(text);
-  const { submission, isNoLongerOpen, onlyCloses } = useOrderSave(form, text);
-  const refusedIndex = Number(submission.refusal?.field?.split('.')[1]);
+  const { submission, refusedLine, isNoLongerOpen, onlyCloses } = useOrderSave(form, text);
 
   return (
     <FormScreen
@@ -62,13 +62,18 @@ export function OrderEditor({ start, isResumed }: OrderEditorProps) {
     >
       {isNoLongerOpen && <Notice tone="warning" text={t('orderForm.noLongerOpen')} />}
       <OrderHeader text={text} equipment={equipment} workplace={workplace} />
+      {retry && (
+        <Notice tone="danger" text={t('orderForm.notChecked')}>
+          <TextButton title={t('common.retry')} onPress={retry} />
+        </Notice>
+      )}
       {lines.map(line => (
         <LineCard
           key={line.text.entryId}
           {...line}
           refrigerantId={equipment?.refrigerantId}
           isNext={workplace.isSettled && line.index === lines.length - 1}
-          isRefused={line.index === refusedIndex}
+          isRefused={line.index === refusedLine}
           onRemove={lines.length > 1 && (() => remove(line.index))}
         />
       ))}

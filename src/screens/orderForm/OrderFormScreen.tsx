@@ -20,7 +20,7 @@ interface OpeningProps {
 function Opening({ params, draft, workplace }: OpeningProps) {
   const { kind = 'charge', cylinderId = null, resume } = params;
   const today = useToday();
-  const { technician, measureBy } = usePreferences();
+  const { measureBy } = usePreferences();
   const [isResumed, setResumed] = useState(resume);
 
   if (draft && isResumed === undefined)
@@ -30,7 +30,6 @@ function Opening({ params, draft, workplace }: OpeningProps) {
       ? resumed(draft)
       : newOrder(today, {
           ...workplace,
-          technician,
           lines: [newLine({ kind, cylinderId, measureBy })],
         });
   return <OrderEditor start={start} isResumed={!!draft && !!isResumed} />;

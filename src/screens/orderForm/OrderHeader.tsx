@@ -13,7 +13,7 @@ import { formatDayInYear, formatTime, shiftDay, type Day } from '../../domain/ca
 import { t } from '../../i18n';
 import { dayName, dotted } from '../../i18n/words';
 import type { OrderText } from '../../services/orderDraft';
-import { useToday } from '../../store/phone';
+import { usePreferences, useToday } from '../../store/phone';
 import { useSiteQuery } from '../../store/sites';
 import { chargeSummary } from '../sites/EquipmentPicker';
 import { whenRule } from './orderRules';
@@ -37,6 +37,7 @@ function Details({ text }: { text: OrderText }) {
   const { date, time, technician, notes } = formState.errors;
   const [isOpen, setOpen] = useState(false);
   if (!isOpen && (date ?? time ?? technician ?? notes)) setOpen(true);
+  const ownName = usePreferences().technician;
   const takesNotes = text.orderId === null;
 
   return (
@@ -45,7 +46,7 @@ function Details({ text }: { text: OrderText }) {
         leading={<IconDisc name="calendar" />}
         title={whenWords(text, useToday())}
         detail={dotted(
-          text.technician.trim() || t('orderForm.header.technician'),
+          text.technician.trim() || ownName || t('orderForm.header.technician'),
           takesNotes && (text.notes.trim() || t('orderForm.header.addNotes')),
         )}
         trailing={<Icon name={isOpen ? 'chevron-up' : 'chevron-down'} color="muted" />}
@@ -58,6 +59,7 @@ function Details({ text }: { text: OrderText }) {
             control={control}
             name="technician"
             label={t('orderForm.header.technician')}
+            placeholder={ownName}
             autoCapitalize="words"
           />
           {takesNotes && (

@@ -1,33 +1,44 @@
 import { StyleSheet, View } from 'react-native';
 import { Pounds } from '../../components/Pounds';
 import { Text } from '../../components/Text';
+import type { Heading } from '../../domain/ledger/types';
+import type { Weight } from '../../domain/weight';
 import { t } from '../../i18n';
-import type { LineKind } from '../../services/lines';
 import type { Line } from './useLines';
 
-/** Gas charged and gas recovered are summed apart, since their sum would mean nothing. */
-export function OrderTotal({ lines }: { lines: Line[] }) {
-  const begun = lines.filter(({ text }) => text.cylinderId !== null);
-  const kinds = [...new Set(begun.map(({ text }) => text.kind))];
-  const sumOf = (kind?: LineKind) =>
-    begun
-      .filter(({ text, outlook }) => text.kind === kind && !outlook?.refusal)
-      .reduce((sum, { outlook }) => sum + (outlook?.result?.lb ?? 0), 0);
+export const headingWord = (heading: Heading) => t(`journal.balance.${heading}`).toLowerCase();
 
+function sumsOf(lines: Line[]) {
+  const sums = new Map<Heading, Weight>();
+  for (const { outlook } of lines) {
+    if (!outlook?.result || outlook.refusal) continue;
+    const { heading, lb } = outlook.result;
+    sums.set(heading, (sums.get(heading) ?? 0) + lb);
+  }
+  return [...sums];
+}
+
+/** Gas charged, recovered and put back is summed apart, since one sum would mean nothing. */
+export function OrderTotal({ lines }: { lines: Line[] }) {
+  const count = lines.filter(({ text }) => text.cylinderId !== null).length;
+  const sums = sumsOf(lines);
   return (
     <View role="group" aria-label={t('orderForm.total.name')} style={styles.total}>
-      {kinds.length > 1 ? (
-        kinds.map(kind => (
-          <Pounds key={kind} lb={sumOf(kind)} unit={t(`orderForm.total.${kind}`)} />
+      {sums.length > 1 ? (
+        sums.map(([heading, lb]) => (
+          <Pounds
+            key={heading}
+            variant="smallFigure"
+            lb={lb}
+            unit={t('orderForm.total.unit', { how: headingWord(heading) })}
+          />
         ))
       ) : (
         <>
           <Text variant="note" color="muted">
-            {begun.length > 0
-              ? t('journal.lines', { count: begun.length })
-              : t('orderForm.total.none')}
+            {count > 0 ? t('journal.lines', { count }) : t('orderForm.total.none')}
           </Text>
-          <Pounds lb={sumOf(kinds[0])} />
+          <Pounds lb={sums[0]?.[1] ?? 0} />
         </>
       )}
     </View>

@@ -6,13 +6,13 @@ import type { LineText, OrderText } from '../../services/orderDraft';
 /** What was said of one cylinder, and does not hold for another or for the other kind of line. */
 export const NO_ANSWERS = { switchGas: false, confirmExpired: false, beforeEntryId: null };
 
-export const NO_READINGS = { before: '', beforeSource: 'book', after: '' } as const;
-
 export const newLine = (start: Pick<LineText, 'kind' | 'cylinderId' | 'measureBy'>): LineText => ({
   ...start,
   ...NO_ANSWERS,
-  ...NO_READINGS,
   entryId: uuid(),
+  before: '',
+  beforeSource: 'book',
+  after: '',
   amount: '',
   leak: false,
   disposal: false,
@@ -21,8 +21,15 @@ export const newLine = (start: Pick<LineText, 'kind' | 'cylinderId' | 'measureBy
 
 export const newOrder = (
   today: Day,
-  start: Pick<OrderText, 'orderId' | 'siteId' | 'equipmentId' | 'technician' | 'lines'>,
-): OrderText => ({ ...start, ...whenText(today), id: uuid(), notes: '', keepOpen: false });
+  start: Pick<OrderText, 'orderId' | 'siteId' | 'equipmentId' | 'lines'>,
+): OrderText => ({
+  ...start,
+  ...whenText(today),
+  id: uuid(),
+  technician: '',
+  notes: '',
+  keepOpen: false,
+});
 
 /** The gas may have flowed since, so each Before that was on screen is held against a changed book. */
 export const resumed = (draft: OrderText): OrderText => ({
@@ -34,10 +41,10 @@ export const resumed = (draft: OrderText): OrderText => ({
   ),
 });
 
+export const hasTypedWeights = ({ beforeSource, after, amount }: LineText) =>
+  beforeSource === 'typed' || after !== '' || amount !== '';
+
 /** Whether there is anything that a person would be sorry to lose. */
 export const holdsWork = ({ siteId, notes, lines }: OrderText) =>
   notes.trim() !== '' ||
-  lines.some(
-    ({ cylinderId, beforeSource, after, amount }) =>
-      cylinderId !== null && (siteId !== '' || beforeSource === 'typed' || after + amount !== ''),
-  );
+  lines.some(line => hasTypedWeights(line) || (line.cylinderId !== null && siteId !== ''));

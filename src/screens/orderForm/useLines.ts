@@ -1,6 +1,6 @@
 import { useMemo, useState } from 'react';
-import type { When } from '../../domain/ledger/timing';
 import type { CylinderView } from '../../database/cylinders';
+import type { When } from '../../domain/ledger/timing';
 import type { LineOutlook } from '../../services/lineOutlook';
 import type { LineText, OrderText } from '../../services/orderDraft';
 import { useLineOutlooksQuery } from '../../store/orderForm';
@@ -33,18 +33,24 @@ function useWhen({ date, time }: OrderText): When {
 }
 
 /** Each line with what saving it would do. */
-export function useLines(order: OrderText): Line[] {
-  const { data = [], isFetching } = useLineOutlooksQuery({
+export function useLines(order: OrderText) {
+  const {
+    data = [],
+    isFetching,
+    isError,
+    refetch,
+  } = useLineOutlooksQuery({
     ...useWhen(order),
     equipmentId: order.equipmentId,
     lines: order.lines.map(draftLineOf),
   });
-  return order.lines.map((text, index) => ({
+  const lines = order.lines.map((text, index): Line => ({
     index,
     text,
     outlook: data.find(
       ({ line }) => line?.entryId === text.entryId && line.cylinderId === text.cylinderId,
     ),
-    isCurrent: !isFetching,
+    isCurrent: !isFetching && !isError,
   }));
+  return { lines, retry: isError && refetch };
 }

@@ -6,7 +6,9 @@ import { showToast } from '../../components/toast';
 import { t } from '../../i18n';
 import { useAppNavigation } from '../../routes';
 import type { OrderText } from '../../services/orderDraft';
-import { useContinuedOrderQuery, useFinishOrderDraftMutation } from '../../store/orderForm';
+import type { Refusal } from '../../services/refusal';
+import { useFinishOrderDraftMutation } from '../../store/orderForm';
+import { useOrderDetailQuery } from '../../store/orders';
 import type { orderRule } from './orderRules';
 import { holdsWork } from './orderText';
 
@@ -27,10 +29,16 @@ function useReturnToSite() {
   };
 }
 
+function lineRefusedBy(refusal: Refusal | null) {
+  if (refusal?.code === 'orderIsEmpty') return 0;
+  const [list, index] = refusal?.field?.split('.') ?? [];
+  return list === 'lines' ? Number(index) : null;
+}
+
 export function useOrderSave(form: OrderForm, text: OrderText) {
   const returnToSite = useReturnToSite();
   const [finish] = useFinishOrderDraftMutation();
-  const continued = useContinuedOrderQuery(text.orderId ?? skipToken).data;
+  const continued = useOrderDetailQuery(text.orderId ?? skipToken).data;
   // Another phone may close the order meanwhile, and the gas has flowed all the same.
   const isNoLongerOpen = !!continued && continued.status !== 'open';
   const onlyCloses =
@@ -43,15 +51,13 @@ export function useOrderSave(form: OrderForm, text: OrderText) {
     returnToSite(order.siteId);
   });
 
-  function problem() {
-    const { refusal } = submission;
-    if (refusal?.code === 'orderIsEmpty') return t('orderForm.needsLine');
-    // A line shows its own refusal, with the ways out.
-    return refusal?.field?.startsWith('lines.') ? null : submission.problem;
-  }
+  const refusedLine = lineRefusedBy(submission.refusal);
+  // A line shows its own refusal, with the ways out.
+  const problem = refusedLine === null ? submission.problem : null;
 
   return {
-    submission: { ...submission, isDirty: holdsWork(text), problem: problem() },
+    submission: { ...submission, isDirty: holdsWork(text), problem },
+    refusedLine,
     isNoLongerOpen: isNoLongerOpen && !submission.isSaving,
     onlyCloses,
   };

@@ -99,3 +99,10 @@ const log = (kind: Kind) => async (phone: Phone, steps: OrderSteps) => {
 /** Each starts on the order form that has just been opened, and ends on the site's screen. */
 export const logCharge = log('Charge');
 export const logRecovery = log('Recovery');
+
+/** Opens the demo company and fills in a new order, which is left unsaved. */
+export async function startDemoOrder(phone: Phone, kind: Kind, steps: OrderSteps) {
+  await phone.openDemo();
+  await phone.press('New service order');
+  await fillOrder(phone, kind, steps);
+}

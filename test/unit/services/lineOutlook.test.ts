@@ -67,3 +67,27 @@ describe('after a weighing that found 2.50 lb missing', () => {
     ]);
   });
 });
+
+test('a cylinder that does not fit is refused before any weight is typed, and ahead of a slip in one', async () => {
+  const { equipmentId } = await phone.workplace('r22');
+  const unfit = (code: string) => [{ isUnfit: true, result: null, refusal: { code } }];
+  expect(await foresee([unmeasured(jug, 'recover')])).toMatchObject(unfit('notRecoveryCylinder'));
+  expect(await foresee([unmeasured(jug)], { equipmentId })).toMatchObject(unfit('wrongGas'));
+  expect(await foresee([charge(jug, [30_00, 35_00])], { equipmentId })).toMatchObject(
+    unfit('wrongGas'),
+  );
+});
+
+test('a tank that is switched stops at the new gas’s limit, also while After is half typed', async () => {
+  const { equipmentId } = await phone.workplace('r410a');
+  const tank = await phone.tag({
+    ...TANK,
+    refrigerantId: 'r22',
+    capacityLb: 24_90,
+    waterCapacityLb: 26_20,
+  });
+  const line = { ...unmeasured(tank, 'recover'), switchGas: true, measure: { afterGrossLb: 2_00 } };
+  expect(await foresee([line], { equipmentId })).toMatchObject([
+    { stopAtLb: 39_19, switchedTo: 'R-410A', isUnfit: false, refusal: { code: 'swapped_recover' } },
+  ]);
+});
