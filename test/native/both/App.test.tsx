@@ -63,6 +63,21 @@ test('a fresh install opens Home, and a site is saved from its sheet', async () 
   ]);
 });
 
+test.each(['Cylinders', 'Refrigerants', 'Sites', 'Suppliers', 'Reports', 'Settings'])(
+  '%s opens from Home without a complaint',
+  async name => {
+    const complain = jest.spyOn(console, 'error').mockClear();
+    await phone.tag();
+    await phone.site();
+    await launch();
+    await press(name);
+    await find('heading', name);
+    await press('Back');
+    await find('heading', 'Tarebook');
+    expect(complain).not.toHaveBeenCalled();
+  },
+);
+
 test('scanning an unknown tag offers to tag a new cylinder', async () => {
   await launch();
   await press('Scan');

@@ -4,8 +4,8 @@ import globals from 'globals';
 const words = (text: string) => text.trim().split(/\s+/);
 
 const PROVIDED = new Set([
-  ...Object.keys(globals.es2021),
-  ...words(`arguments atob btoa TextEncoder`),
+  ...Object.keys(globals.es2015),
+  ...words(`arguments globalThis BigInt WeakRef atob btoa TextEncoder`),
   // By React Native, and by the polyfill in index.js.
   ...words(`
     global window self navigator console performance crypto queueMicrotask
@@ -34,4 +34,4 @@ export function missingGlobals(script: string): string[] {
 
 /** Calls that Node and Chromium accept, and that can't be counted on in Hermes. */
 export const NEWER_CALLS =
-  /\.(toSorted|toReversed|toSpliced|isWellFormed|toWellFormed|throwIfAborted)\(|\b((Object|Map)\.groupBy|Promise\.(withResolvers|try)|Array\.fromAsync|AbortSignal\.(timeout|any))\(/g;
+  /\.(toSorted|throwIfAborted)\(|\b((Object|Map)\.groupBy|Promise\.(withResolvers|try)|Array\.fromAsync|AbortSignal\.(timeout|any))\(/g;
