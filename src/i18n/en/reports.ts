@@ -101,7 +101,7 @@ export const reports = {
     byGas: 'By refrigerant',
     sold: '{{soldLb, lb}} sold',
     unpriced: 'The totals need a price and a cost per lb for every refrigerant sold.',
-    setPrice: 'Price {{gas}}',
+    setPrice: 'Set prices for {{gas}}',
     putBack: '{{putBackLb, lb}} of recovered gas was put back. It earns and costs nothing.',
   },
   rentals: {
@@ -109,7 +109,7 @@ export const reports = {
     about: 'Due dates and deposits',
     headline: 'open',
     noneTitle: 'No open rentals',
-    noneBody: 'There is no rented cylinder left to return for {{month, month}}.',
+    noneBody: 'No rented cylinder is outstanding for {{month, month}}. One shows here from the day it is received until it goes back.',
     asOf: 'Open as of {{asOf, day}}',
     overdue: 'overdue',
     deposits: 'deposits',

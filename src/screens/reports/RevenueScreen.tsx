@@ -29,6 +29,8 @@ function amountText(cents: Cents | null, largest: Cents): string {
 }
 
 const largestOf = ({ revenueUsd, costUsd }: Earnings) => Math.max(revenueUsd ?? 0, costUsd ?? 0);
+const hasAmounts = ({ soldLb, revenueUsd, costUsd }: Earnings) =>
+  soldLb > 0 && (revenueUsd !== null || costUsd !== null);
 
 export function RevenueScreen() {
   const query = useRevenueReportQuery(useReportPeriod());
@@ -55,14 +57,14 @@ function Revenue({ gases, totals }: RevenueReport) {
       ]}
     >
       <MarginCard {...totals} />
-      <StatStrip
+      {hasAmounts(totals) && <StatStrip
         stats={AMOUNTS.map(name => ({
           label: t(`reports.revenue.${name}`),
           value: amountText(totals[name], largestOf(totals)),
           color: inkOf(totals[name]),
         }))}
-      />
-      <MissingPrices gases={gases.filter(gas => gas.marginUsd === null)} />
+/>}
+<MissingPrices gases={gases.filter(gas => gas.marginUsd === null)} />
       {putBackLb > 0 && <Note>{t('reports.revenue.putBack', { putBackLb })}</Note>}
     </ReportBody>
   );
@@ -117,7 +119,7 @@ function GasRevenueRow({ gas, scale }: { gas: GasRevenue; scale: number }) {
       trailing={<MarginPerLb {...gas} />}
       onPress={() => navigation.navigate('Refrigerant', { refrigerantId })}
     >
-      {soldLb > 0 && (
+      {hasAmounts(gas) && (
         <Gauges
           scale={scale}
           gauges={AMOUNTS.map(name => ({

@@ -57,7 +57,7 @@ function rowOf(line: LedgerLine): CsvRow {
     time: line.time.slice(0, 'HH:mm:ss'.length),
     action: words.action[actionOf(line)],
     enteredLb: line.lb,
-    heading: heading && words.balance[heading],
+    heading: line.reportMonth === null ? words.notCounted : heading && words.balance[heading],
     changeLb: heading && movedLb ? HEADING_SIGNS[heading] * movedLb : movedLb,
     location: line.locationLabel ?? (locationType && words.location[locationType]),
     ownership: ownership && words.ownership[ownership],

@@ -39,7 +39,7 @@ test('it lists every entry oldest first, and a void says who, when and why but c
       Void: 'Yes',
       'As entered (lb)': '5.3',
       'Change (lb)': '',
-      'Counts in month': '',
+      'Counts as': 'Not counted',
       'Voided by': 'Dana',
       'Voided at (UTC)': new Date('2027-04-17T08:00').toISOString(),
       'Void reason': 'Typed wrong',
