@@ -5,7 +5,7 @@ import type { Weight } from '../domain/weight';
 import type { Change } from './change';
 import { reading, requirePlausibleReading, requirePlausibleShipment } from './cylinderActions';
 import type { Ledger } from './ledger';
-import { weightsOf, type LineKind, type Measure } from './lines';
+import { isSale, weightsOf, type LineKind, type Measure } from './lines';
 import type { Workplace } from './orders';
 import { locate, type Place } from './places';
 import { refuse } from './refusal';
@@ -15,6 +15,9 @@ import { arrivalOf, followArrival } from './stays';
 import { consequenceOf, findMendable } from './voids';
 
 type PlainField =
+  | 'technician'
+  | 'pricePerLb'
+  | 'costPerLb'
   | 'leak'
   | 'disposal'
   | 'reference'
@@ -65,6 +68,7 @@ export const correctEntry = managerService(async (change, correction: Correction
   const moment = isMoved ? change.moment(ledger, { date, time }) : { date, time: entry.time };
   const mends: Partial<Entry> = {
     ...moment,
+    ...given(correction, 'technician'),
     ...(await mendsFor(change, ledger, entry, moment, correction)),
   };
   if (Object.entries(mends).every(([field, value]) => value === entry[field as keyof Entry]))
@@ -101,8 +105,9 @@ async function mendsFor(
     case 'recover':
       return {
         ...given(correction, action === 'charge' ? 'leak' : 'disposal'),
+        ...(isSale(action, ledger.cylinder) && given(correction, 'pricePerLb', 'costPerLb')),
         ...remeasure(ledger, entry, action, moment, correction.measure),
-        ...(await rehouse(change, entry, moment.date, correction.workplace)),
+        ...(await rehouse(change, entry, { ...correction, date: moment.date })),
       };
     case 'opening':
     case 'acquire':

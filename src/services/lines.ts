@@ -2,7 +2,7 @@ import { isDotExpired } from '../domain/alerts';
 import type { Moment } from '../domain/ledger/entries';
 import { momentJustBefore, type When } from '../domain/ledger/timing';
 import type { CylinderState } from '../domain/ledger/types';
-import type { Entry, Equipment } from '../domain/records';
+import type { Cylinder, Entry, Equipment } from '../domain/records';
 import { MIXED_ID } from '../domain/refrigerants';
 import type { Weight } from '../domain/weight';
 import type { Change } from './change';
@@ -69,6 +69,10 @@ export function weightsOf(kind: LineKind, measure: Measure, bookGrossLb: Weight)
   return { lb, beforeGrossLb, afterGrossLb, weighed: beforeGrossLb !== bookGrossLb };
 }
 
+/** Gas that is put back from a recovery cylinder is the customer's own: it earns and costs nothing. */
+export const isSale = (kind: LineKind, { type }: Cylinder) =>
+  kind === 'charge' && type !== 'recovery';
+
 export const needsExpiryConfirmation = (
   { ledger: { cylinder }, moment }: PlacedLine,
   kind: LineKind,
@@ -97,14 +101,15 @@ export async function addLine(
   if (isRecovery && line.switchGas && gas.id !== book.refrigerantId) {
     change.addEntry(ledger, { ...shared, kind: 'adjust', subkind: 'gas' }, field);
   }
-  // Gas that is put back from a recovery cylinder is the customer's own: it earns and costs nothing.
-  const isSale = !isRecovery && ledger.cylinder.type !== 'recovery';
   return change.addEntry(
     ledger,
     {
       ...shared,
       ...weights,
-      ...(isSale && { pricePerLb: gas.pricePerLb, costPerLb: gas.costPerLb }),
+      ...(isSale(line.kind, ledger.cylinder) && {
+        pricePerLb: gas.pricePerLb,
+        costPerLb: gas.costPerLb,
+      }),
       kind: line.kind,
       serviceOrderId,
       siteId,

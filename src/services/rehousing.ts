@@ -7,14 +7,18 @@ import { equipmentAt, type Workplace } from './orders';
 import { refuse } from './refusal';
 
 /**
- * Finds the order for a corrected line. An order follows its only line, and takes the date that all
- * of its lines have. A line that goes to another site and leaves others behind gets its own order.
+ * Finds the order for a corrected line. An order follows its only line, and takes the date and
+ * technician that all of its lines have. A line that goes to another site and leaves others behind
+ * gets its own order.
  */
 export async function rehouse(
   change: Change,
   entry: Entry,
-  date: Day,
-  workplace?: Workplace,
+  {
+    date,
+    workplace,
+    technician = entry.technician,
+  }: { date: Day; workplace?: Workplace; technician?: string },
 ): Promise<Partial<Entry>> {
   const order = await change.find('serviceOrders', entry.serviceOrderId ?? refuse('notFound'));
   const { siteId, equipmentId } = workplace ?? order;
@@ -29,7 +33,7 @@ export async function rehouse(
       siteId,
       equipmentId,
       date,
-      technician: entry.technician,
+      technician,
       notes: '',
       status: 'closed',
       ...NOT_VOIDED,
@@ -38,7 +42,13 @@ export async function rehouse(
     return { ...moved, serviceOrderId: own.id };
   }
   const isRedated = date !== entry.date && others.every(line => line.date === date);
-  await change.edit('serviceOrders', order.id, { ...moved, ...(isRedated && { date }) });
+  const isReassigned =
+    technician !== entry.technician && others.every(line => line.technician === technician);
+  await change.edit('serviceOrders', order.id, {
+    ...moved,
+    ...(isRedated && { date }),
+    ...(isReassigned && { technician }),
+  });
   return moved;
 }
 

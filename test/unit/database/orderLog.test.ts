@@ -11,7 +11,7 @@ import { correctEntry } from '../../../src/services/corrections';
 import { deleteRecord } from '../../../src/services/deletion';
 import { addEquipment, editSite } from '../../../src/services/sites';
 import { voidOrder } from '../../../src/services/voids';
-import { testPhone, type TestPhone } from '../../support/phone';
+import { refusalOf, TANK, testPhone, type TestPhone } from '../../support/phone';
 import { randomWork } from '../../support/randomWork';
 
 /** Every page, checked against the count that the log shows. */
@@ -98,6 +98,39 @@ test('a correction sits beside its original on the order, and each leads to the 
     original: { id, voidedBy: 'Dana', voidReason: 'Misread' },
     replacementId: null,
   });
+});
+
+test('an order takes a corrected technician once all of its lines have that name', async () => {
+  const { phone, closed } = await threeOrders();
+  const order = async () => (await phone.read(db => readOrderDetail(db, closed.id)))!;
+  const names = [];
+  for (const { id } of (await order()).lines) {
+    await correctEntry(phone.journal, { id, technician: 'Priya', reason: 'Borrowed phone' });
+    names.push((await order()).technician);
+  }
+  expect(names).toEqual(['Dana', 'Priya']);
+  expect(await wholeLog(phone, { search: 'priya' })).toMatchObject([{ id: closed.id }]);
+});
+
+test('a wrong price is corrected on a charge, but gas put back stays free', async () => {
+  const phone = await testPhone();
+  const [jug, tank] = [await phone.tag(), await phone.tag(TANK)];
+  const measure = { lb: 2_00 };
+  await phone.order([
+    { kind: 'recover', cylinderId: tank, measure },
+    { kind: 'charge', cylinderId: tank, measure },
+    { kind: 'charge', cylinderId: jug, measure },
+  ]);
+  phone.unlock();
+  const reprice = async (cylinderId: string) =>
+    correctEntry(phone.journal, {
+      id: (await phone.timeline(cylinderId))[0]!.id,
+      pricePerLb: 60_00,
+      reason: 'Wrong price',
+    });
+  await reprice(jug);
+  expect((await phone.timeline(jug))[0]).toMatchObject({ pricePerLb: 60_00, netLb: 23_00 });
+  expect(await refusalOf(reprice(tank))).toMatchObject({ code: 'nothingChanged' });
 });
 
 test('an order or an entry that has yet to sync is null', async () => {
