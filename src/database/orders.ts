@@ -2,6 +2,7 @@ import sql from 'sql-template-tag';
 import type { OrderStatus, ServiceOrder } from '../domain/records';
 import type { Db } from './connection';
 import { ENTRY_VIEWS, type EntryView } from './entries';
+import { readEquipment, type EquipmentView } from './equipment';
 import { allOf, readPage, searchWords, type Page } from './fragments';
 import { recordColumns } from './rows';
 import { withUsage, type Usage } from './usage';
@@ -18,6 +19,7 @@ interface NamedOrder extends ServiceOrder {
 export type OrderView = NamedOrder & Usage;
 
 export interface OrderDetail extends OrderView {
+  equipment: EquipmentView | null;
   /** In the order that the work was done, voids included. */
   lines: EntryView[];
 }
@@ -74,5 +76,6 @@ export async function readOrderDetail(db: Db, id: string): Promise<OrderDetail |
   const lines = await db.all<EntryView>(
     sql`${ENTRY_VIEWS} WHERE t.serviceOrderId = ${id} ORDER BY t.date, t.time, t.createdAt, t.id`,
   );
-  return { ...order, lines };
+  const equipment = order.equipmentId === null ? null : await readEquipment(db, order.equipmentId);
+  return { ...order, equipment, lines };
 }

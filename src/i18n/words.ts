@@ -9,6 +9,9 @@ import { t } from '.';
 export const dotted = (...parts: (string | false | null | undefined)[]) =>
   parts.filter(Boolean).join(' · ');
 
+/** Puts the parts that are present on lines of their own. */
+export const stacked = (...parts: (string | null)[]) => parts.filter(Boolean).join('\n');
+
 export const locationName = (location: {
   locationType: LocationType;
   locationLabel: string | null;

@@ -41,6 +41,12 @@ test('the log is searched, and filtered by status', async ({ phone }) => {
   await phone.press('All orders');
   await phone.inspect('orders');
 
+  // Months back, and so several pages down.
+  await expect(async () => {
+    await phone.row(' · ').last().scrollIntoViewIfNeeded();
+    expect(await phone.row(/Harbor Market.*58\.00/).count()).toBe(1);
+  }).toPass({ intervals: [200] });
+
   await searchOrders(phone, 'priya lakeview gym compressor');
   await expect(phone.text(/^1 order$/)).toBeVisible();
   await expect(phone.row(/Lakeview School.*11\.30.*recovered/)).toBeVisible();

@@ -1,3 +1,5 @@
+import { daysFromToday, tagCylinder } from './support/intake';
+import { logCharge } from './support/orders';
 import { expect, test } from './support/phone';
 import { goBack, openOrder, openSite, rowsIn, statOf } from './support/records';
 
@@ -94,8 +96,33 @@ test('equipment shows its leak loss against its full charge, and its history', a
   );
   await phone.inspect('equipment');
 
-  await rowsIn(phone, 'History', '15.25').click();
+  await rowsIn(phone, 'History', 'View all').click();
+  await expect(phone.heading('Rack A history')).toBeVisible();
+  await phone.inspect('entries');
+  await phone.row('Charged from RN-4388').click();
   await expect(phone.button('Equipment: Rack A')).toBeVisible();
+});
+
+test('an order is started from equipment, and an old leak counts only in all time', async ({
+  phone,
+}) => {
+  await phone.openDemo();
+  await tagCylinder(phone, { tag: 'JUG-1' });
+  await phone.openDemo();
+  await openSite(phone, 'Elm Dental');
+  await phone.press('Add');
+  await phone.type('Name or model', 'Annex split');
+  await phone.select('Refrigerant', 'R-410A');
+  await phone.type('Full charge', '8');
+  await phone.press('Save equipment');
+  await rowsIn(phone, 'Equipment', 'Annex split').click();
+  await phone.press('New service order');
+  await logCharge(phone, { tag: 'JUG-1', amount: '2', leak: true, date: daysFromToday(-400) });
+
+  await rowsIn(phone, 'Equipment', 'Annex split').click();
+  await expect(phone.group('Leak loss against full charge')).toContainText(
+    'Past 12 months0.00 lb of 8.00 lb0%All time2.00 lb of 8.00 lb25%',
+  );
 });
 
 test('a site is deleted only once its order is closed, keeps its history, and is restored', async ({

@@ -1,7 +1,7 @@
 import type { EntryView } from '../../database/entries';
 import { formatWeightChange } from '../../domain/weight';
 import { t } from '../../i18n';
-import { dayName, dotted } from '../../i18n/words';
+import { dayName, dotted, stacked } from '../../i18n/words';
 import { useAppNavigation } from '../../routes';
 import { useToday } from '../../store/phone';
 import { Badge } from '../Badge';
@@ -45,6 +45,7 @@ export function EntryRow({ entry, seenFrom }: { entry: EntryView; seenFrom: 'cyl
   const { netLb } = entry;
   const struck = isStruck(entry);
   const movedLb = movementOf(entry);
+  const particulars = entryParticulars(entry);
   const day = dayName(entry.date, useToday());
   return (
     <Row
@@ -57,12 +58,11 @@ export function EntryRow({ entry, seenFrom }: { entry: EntryView; seenFrom: 'cyl
       title={entryTitle(entry, seenFrom)}
       struck={struck}
       badges={<EntryBadges entry={entry} />}
-      detail={dotted(
-        day,
-        seenFrom === 'site' && entry.refrigerantCode,
-        ...entryParticulars(entry),
-        entry.technician,
-      )}
+      detail={
+        seenFrom === 'site'
+          ? stacked(dotted(entry.refrigerantCode, ...particulars), dotted(day, entry.technician))
+          : dotted(day, ...particulars, entry.technician)
+      }
       trailing={
         <>
           {movedLb !== 0 && (

@@ -1,11 +1,12 @@
 export const orders = {
   title: 'Service orders',
   one: 'Service order',
-  search: 'Site, equipment, name or note',
+  search: 'Search site, tech or notes',
   status: 'Status',
   allSites: '{{site}}: show all sites instead',
   count_one: '{{count}} order',
   count_other: '{{count, digits}} orders',
+  recovered: '{{recoveredLb, lb}} recovered',
   noLines: 'No lines',
   none: {
     title: 'No service orders yet',

@@ -32,7 +32,7 @@ export const sites = {
     allTime: 'All time',
     ofCharge: '{{leakedLb, lb}} of {{fullChargeLb, lb}}',
     percent: '{{percent, digits}}%',
-    noFullCharge: 'Record the full charge from the nameplate to measure leaks against it.',
+    noFullCharge: 'Leaks are measured against the full charge on the nameplate.',
     addFullCharge: 'Add the full charge',
   },
 } as const;

@@ -4,6 +4,8 @@ import { SelectField } from '../../components/forms/SelectField';
 import { SwitchField } from '../../components/forms/SwitchField';
 import { MoneyField, TextField } from '../../components/forms/TextField';
 import { WeightField } from '../../components/forms/WeightField';
+import { Split } from '../../components/layout';
+import { shownActionOf } from '../../components/records/entryWords';
 import type { EntryView } from '../../database/entries';
 import { actionOf, isLine, type Action } from '../../domain/ledger/entries';
 import { RECLAIM_OUTCOMES, RETIRE_REASONS } from '../../domain/records';
@@ -52,6 +54,12 @@ export function ParticularFields({ entry }: { entry: EntryView }) {
         <SwitchField control={control} name="disposal" label={t('orderForm.line.disposal')} />
       )}
       {isLine(entry) && <WorkplaceFields refrigerantId={entry.refrigerantId} />}
+      {shownActionOf(entry) === 'charge' && (
+        <Split>
+          <MoneyField control={control} name="pricePerLb" label={t('pickers.refrigerant.price')} />
+          <MoneyField control={control} name="costPerLb" label={t('pickers.refrigerant.cost')} />
+        </Split>
+      )}
       {is('opening', 'acquire', 'gas') && (
         <RefrigerantField
           control={control}

@@ -77,6 +77,12 @@ export function CorrectionSheet({ entry, close }: SheetProps<string> & { entry: 
       {!isReweighed && outcome}
       <TextField
         control={control}
+        name="technician"
+        label={t('entries.facts.technician')}
+        autoCapitalize="words"
+      />
+      <TextField
+        control={control}
         name="reason"
         label={t('entries.reason')}
         hint={t('entries.correct.reasonHint')}

@@ -109,6 +109,11 @@ export function EntryFacts({ entry }: { entry: EntryView }) {
       t('entries.facts.balance'),
       entry.afterGrossLb === null && netLb !== null && t('entries.facts.net', { netLb }),
     ],
+    [
+      t('entries.facts.before'),
+      entry.beforeGrossLb !== null &&
+        t(entry.weighed ? 'entries.facts.weighed' : 'entries.facts.fromBook'),
+    ],
     ...saleDetails(entry, gas),
     [t('entries.facts.technician'), entry.technician],
     [t('entries.facts.recorded'), instantName(entry.createdAt)],

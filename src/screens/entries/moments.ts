@@ -4,7 +4,7 @@ import { t } from '../../i18n';
 
 /** "Jan 7, 2027 at 2:05 PM". */
 export const momentName = ({ date, time }: Moment) =>
-  t('entries.moment', { date, time: formatTime(time) });
+  t('entries.moment', { date, time: formatTime(time).replace(' ', '\u00a0') });
 
 /** A stored instant, by this phone's clock. */
 export function instantName(instant: string): string {

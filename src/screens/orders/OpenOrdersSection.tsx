@@ -1,7 +1,5 @@
 import { TextButton } from '../../components/buttons/TextButton';
-import { Loaded } from '../../components/lists/Loaded';
-import { itemsOf } from '../../components/lists/PagedList';
-import { Rows } from '../../components/lists/Row';
+import { FirstRows } from '../../components/lists/FirstRows';
 import { Section } from '../../components/Section';
 import { t } from '../../i18n';
 import { useAppNavigation } from '../../routes';
@@ -21,23 +19,19 @@ export function OpenOrdersSection() {
       title={t('orders.open.title')}
       action={{ title: t('orders.open.log'), onPress: () => navigation.navigate('Orders') }}
     >
-      <Loaded inline query={orders}>
-        {() => (
-          <Rows empty={t('orders.open.none')}>
-            {itemsOf(orders)
-              .slice(0, ROWS_SHOWN)
-              .map(order => (
-                <OrderRow key={order.id} order={order} seenFrom="home" />
-              ))}
-            {count > ROWS_SHOWN && (
-              <TextButton
-                title={t('orders.open.more', { count })}
-                onPress={() => navigation.navigate('Orders', OPEN)}
-              />
-            )}
-          </Rows>
+      <FirstRows
+        query={orders}
+        most={ROWS_SHOWN}
+        renderRow={order => <OrderRow key={order.id} order={order} seenFrom="home" />}
+        empty={t('orders.open.none')}
+      >
+        {count > ROWS_SHOWN && (
+          <TextButton
+            title={t('orders.open.more', { count })}
+            onPress={() => navigation.navigate('Orders', OPEN)}
+          />
         )}
-      </Loaded>
+      </FirstRows>
     </Section>
   );
 }

@@ -4,7 +4,7 @@ import { Row } from '../../components/lists/Row';
 import type { OrderView } from '../../database/orders';
 import type { OrderStatus } from '../../domain/records';
 import { t } from '../../i18n';
-import { dayName, dotted } from '../../i18n/words';
+import { dayName, dotted, stacked } from '../../i18n/words';
 import { useAppNavigation } from '../../routes';
 import { useToday } from '../../store/phone';
 import type { Tone } from '../../theme';
@@ -38,6 +38,9 @@ export function OrderRow({ order, seenFrom }: OrderRowProps) {
   if (seenFrom === 'home') {
     return <Row {...row} title={siteName} detail={dotted(equipmentName, lines, day)} />;
   }
+  const { chargedLb, recoveredLb } = order;
+  const alsoRecovered =
+    chargedLb > 0 && recoveredLb > 0 ? t('orders.recovered', { recoveredLb }) : null;
   return (
     <Row
       {...row}
@@ -49,7 +52,11 @@ export function OrderRow({ order, seenFrom }: OrderRowProps) {
           {order.leakedLb > 0 && <Badge tone="warning" label={t('journal.leak')} />}
         </>
       }
-      detail={dotted(seenFrom === 'log' && day, equipmentName, technician)}
+      detail={
+        seenFrom === 'log'
+          ? stacked(dotted(equipmentName, alsoRecovered), dotted(day, technician))
+          : stacked(dotted(equipmentName, technician), alsoRecovered)
+      }
       trailing={usageFigure(order)}
     />
   );

@@ -19,27 +19,25 @@ import { useAppNavigation, type ScreenProps } from '../../routes';
 import { useCloseOrderMutation, useOrderDetailQuery } from '../../store/orders';
 import { VoidNotice } from '../entries/VoidNotice';
 import { VoidOrderSheet } from '../entries/VoidSheets';
+import { chargeSummary } from '../sites/EquipmentPicker';
+import { SiteLink } from '../sites/SiteLink';
 import { UsageStrip } from '../sites/Usage';
 import { notesAction, NotesSheet } from './NotesSheet';
 import { OrderStatusBadge } from './OrderRow';
 
 function OrderCard({ order }: { order: OrderDetail }) {
   const navigation = useAppNavigation();
-  const { siteId, equipmentId } = order;
+  const { siteId, equipment } = order;
   return (
     <Card flush>
       <Rows>
-        <Row
-          leading={<IconDisc name="office-building-outline" />}
-          title={order.siteName}
-          detail={order.siteAddress}
-          onPress={() => navigation.navigate('Site', { siteId })}
-        />
-        {equipmentId !== null && (
+        <SiteLink id={siteId} name={order.siteName} address={order.siteAddress} />
+        {equipment && (
           <Row
             leading={<IconDisc name="hvac" />}
-            title={order.equipmentName ?? t('pickers.equipment.label')}
-            onPress={() => navigation.navigate('Equipment', { equipmentId })}
+            title={equipment.name}
+            detail={chargeSummary(equipment)}
+            onPress={() => navigation.navigate('Equipment', { equipmentId: equipment.id })}
           />
         )}
         <Row
@@ -77,7 +75,11 @@ function OrderBody({ order }: { order: OrderDetail }) {
         }}
       >
         <Rows empty={t('orders.notes.none')}>
-          {!!order.notes && <Text selectable>{order.notes}</Text>}
+          {!!order.notes && (
+            <Card>
+              <Text selectable>{order.notes}</Text>
+            </Card>
+          )}
         </Rows>
       </Section>
       {!isVoid && (

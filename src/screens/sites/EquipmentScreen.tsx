@@ -1,6 +1,7 @@
 import { skipToken } from '@reduxjs/toolkit/query';
 import { IconDisc } from '../../components/Icon';
 import { Card } from '../../components/layout';
+import { FirstRows } from '../../components/lists/FirstRows';
 import { Loaded } from '../../components/lists/Loaded';
 import { itemsOf } from '../../components/lists/PagedList';
 import { Row, Rows } from '../../components/lists/Row';
@@ -21,12 +22,12 @@ import { NewOrderButton } from '../orders/NewOrderButton';
 import { chargeSummary } from './EquipmentPicker';
 import { EquipmentSheet } from './EquipmentSheet';
 import { LeakSection } from './LeakSection';
+import { SiteLink } from './SiteLink';
 import { WorkplaceUsage } from './Usage';
 
 const ENTRIES_SHOWN = 5;
 
 function EquipmentCard({ unit, site }: { unit: EquipmentView; site?: Site | null }) {
-  const navigation = useAppNavigation();
   return (
     <Card flush>
       <Rows>
@@ -35,14 +36,7 @@ function EquipmentCard({ unit, site }: { unit: EquipmentView; site?: Site | null
           title={unit.systemType || t('pickers.equipment.label')}
           detail={chargeSummary(unit)}
         />
-        {site && (
-          <Row
-            leading={<IconDisc name="office-building-outline" />}
-            title={site.name}
-            detail={site.address}
-            onPress={() => navigation.navigate('Site', { siteId: site.id })}
-          />
-        )}
+        {site && <SiteLink {...site} />}
       </Rows>
     </Card>
   );
@@ -52,12 +46,11 @@ function HistorySection({ unit: { id, siteId, name } }: { unit: EquipmentView })
   const navigation = useAppNavigation();
   const filter = { siteId, equipmentId: id };
   const query = useEntriesInfiniteQuery(filter);
-  const entries = itemsOf(query);
   return (
     <Section
       title={t('sites.equipment.history')}
       action={
-        entries.length > ENTRIES_SHOWN && {
+        itemsOf(query).length > ENTRIES_SHOWN && {
           title: t('common.viewAll'),
           onPress: () =>
             navigation.navigate('Entries', {
@@ -67,15 +60,12 @@ function HistorySection({ unit: { id, siteId, name } }: { unit: EquipmentView })
         }
       }
     >
-      <Loaded inline query={query}>
-        {() => (
-          <Rows empty={t('sites.equipment.noHistory')}>
-            {entries.slice(0, ENTRIES_SHOWN).map(entry => (
-              <EntryRow key={entry.id} entry={entry} seenFrom="site" />
-            ))}
-          </Rows>
-        )}
-      </Loaded>
+      <FirstRows
+        query={query}
+        most={ENTRIES_SHOWN}
+        renderRow={entry => <EntryRow key={entry.id} entry={entry} seenFrom="site" />}
+        empty={t('sites.equipment.noHistory')}
+      />
     </Section>
   );
 }

@@ -6,7 +6,7 @@ import { Row } from '../../components/lists/Row';
 import { Notice } from '../../components/Notice';
 import { Section } from '../../components/Section';
 import { Text } from '../../components/Text';
-import { shiftDay, type Day } from '../../domain/calendar';
+import { shiftDay } from '../../domain/calendar';
 import { leakShare } from '../../domain/leaks';
 import type { Equipment } from '../../domain/records';
 import type { Weight } from '../../domain/weight';
@@ -17,33 +17,17 @@ import { gasColor } from '../../theme';
 
 const DAYS_IN_YEAR = 365;
 
-interface LeakRowProps {
-  title: string;
-  unit: Equipment;
-  fullChargeLb: Weight;
-  since?: Day;
-}
-
-function LeakRow({ title, unit, fullChargeLb, since }: LeakRowProps) {
+function LeakRow({ title, unit, leakedLb }: { title: string; unit: Equipment; leakedLb: Weight }) {
+  const fullChargeLb = unit.fullChargeLb ?? 0;
+  const percent = leakShare(leakedLb, fullChargeLb) ?? 0;
   return (
-    <Loaded
-      inline
-      query={useWorkplaceUsageQuery({ siteId: unit.siteId, equipmentId: unit.id, since })}
+    <Row
+      title={title}
+      detail={t('sites.leaks.ofCharge', { leakedLb, fullChargeLb })}
+      trailing={<Text variant="figure">{t('sites.leaks.percent', { percent })}</Text>}
     >
-      {({ leakedLb }) => (
-        <Row
-          title={title}
-          detail={t('sites.leaks.ofCharge', { leakedLb, fullChargeLb })}
-          trailing={
-            <Text variant="figure">
-              {t('sites.leaks.percent', { percent: leakShare(leakedLb, fullChargeLb) ?? 0 })}
-            </Text>
-          }
-        >
-          <LevelBar share={leakedLb / fullChargeLb} color={gasColor(unit.refrigerantId)} />
-        </Row>
-      )}
-    </Loaded>
+      <LevelBar share={percent / 100} color={gasColor(unit.refrigerantId)} />
+    </Row>
   );
 }
 
@@ -51,8 +35,10 @@ function LeakRow({ title, unit, fullChargeLb, since }: LeakRowProps) {
 export function LeakSection({ unit, onEdit }: { unit: Equipment; onEdit: () => unknown }) {
   const askManager = useAskManager();
   const since = shiftDay(useToday(), 1 - DAYS_IN_YEAR);
-  const { fullChargeLb } = unit;
-  if (!fullChargeLb) {
+  const scope = { siteId: unit.siteId, equipmentId: unit.id };
+  const pastYear = useWorkplaceUsageQuery({ ...scope, since });
+  const everLb = useWorkplaceUsageQuery(scope).data?.leakedLb ?? 0;
+  if (!unit.fullChargeLb) {
     return (
       <Notice tone="neutral" text={t('sites.leaks.noFullCharge')}>
         <TextButton
@@ -64,13 +50,16 @@ export function LeakSection({ unit, onEdit }: { unit: Equipment; onEdit: () => u
   }
   return (
     <Section title={t('sites.leaks.title')}>
-      <LeakRow
-        title={t('sites.leaks.pastYear')}
-        unit={unit}
-        fullChargeLb={fullChargeLb}
-        since={since}
-      />
-      <LeakRow title={t('sites.leaks.allTime')} unit={unit} fullChargeLb={fullChargeLb} />
+      <Loaded inline query={pastYear}>
+        {({ leakedLb }) => (
+          <>
+            <LeakRow title={t('sites.leaks.pastYear')} unit={unit} leakedLb={leakedLb} />
+            {everLb > leakedLb && (
+              <LeakRow title={t('sites.leaks.allTime')} unit={unit} leakedLb={everLb} />
+            )}
+          </>
+        )}
+      </Loaded>
     </Section>
   );
 }

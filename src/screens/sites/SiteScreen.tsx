@@ -16,9 +16,17 @@ import { CylindersSection, EquipmentSection, OrdersSection } from './SiteSection
 import { SiteSheet } from './SiteSheet';
 import { WorkplaceUsage } from './Usage';
 
-function SiteCard({ site: { address, lat, lng, notes } }: { site: Site }) {
+// On a narrow phone the header cuts a longer name short.
+const HEADER_CHARACTERS = 28;
+
+function SiteCard({ site: { name, address, lat, lng, notes } }: { site: Site }) {
   return (
     <IdentityCard picture={<IconDisc name="map-marker-outline" />} notes={notes}>
+      {name.length > HEADER_CHARACTERS && (
+        <Text variant="note" color="muted">
+          {name}
+        </Text>
+      )}
       <Text selectable variant={address ? 'strong' : 'body'} color={address ? 'text' : 'muted'}>
         {address || t('sites.noAddress')}
       </Text>

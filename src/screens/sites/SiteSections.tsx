@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { Badge } from '../../components/Badge';
 import { TextButton } from '../../components/buttons/TextButton';
 import { IconDisc } from '../../components/Icon';
+import { FirstRows } from '../../components/lists/FirstRows';
 import { Loaded } from '../../components/lists/Loaded';
 import { itemsOf } from '../../components/lists/PagedList';
 import { Row, Rows } from '../../components/lists/Row';
@@ -86,17 +87,12 @@ export function OrdersSection({ siteId }: { siteId: string }) {
         }
       }
     >
-      <Loaded inline query={orders}>
-        {() => (
-          <Rows empty={t('orders.noneAtSite')}>
-            {itemsOf(orders)
-              .slice(0, ROWS_SHOWN)
-              .map(order => (
-                <OrderRow key={order.id} order={order} seenFrom="site" />
-              ))}
-          </Rows>
-        )}
-      </Loaded>
+      <FirstRows
+        query={orders}
+        most={ROWS_SHOWN}
+        renderRow={order => <OrderRow key={order.id} order={order} seenFrom="site" />}
+        empty={t('orders.noneAtSite')}
+      />
     </Section>
   );
 }

@@ -11,7 +11,7 @@ import { useOpenSheet } from '../../components/sheets/SheetHost';
 import { Text } from '../../components/Text';
 import type { SiteSummary } from '../../database/sites';
 import { t } from '../../i18n';
-import { dayName } from '../../i18n/words';
+import { dayName, stacked } from '../../i18n/words';
 import { useAppNavigation } from '../../routes';
 import { useToday } from '../../store/phone';
 import { useSiteCountQuery, useSitesInfiniteQuery } from '../../store/sites';
@@ -31,7 +31,7 @@ function SiteRow({ site }: { site: SiteSummary }) {
       leading={<IconDisc name="office-building-outline" tone={site.deleted ? 'neutral' : 'info'} />}
       title={site.name}
       badges={site.hasOpenOrder && <Badge label={t('sites.openOrder')} />}
-      detail={`${site.address}\n${visit}`.trim()}
+      detail={stacked(site.address, visit)}
       trailing={usageFigure(site)}
       onPress={() => navigation.navigate('Site', { siteId: site.id })}
     />

@@ -10,7 +10,7 @@ export async function openSite(phone: Phone, name: string) {
 }
 
 export const searchOrders = (phone: Phone, words: string) =>
-  phone.type('Site, equipment, name or note', words);
+  phone.type('Search site, tech or notes', words);
 
 /** From Home to the only order that these words find. */
 export async function openOrder(phone: Phone, words: string) {

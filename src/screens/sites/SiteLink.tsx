@@ -1,0 +1,16 @@
+import { IconDisc } from '../../components/Icon';
+import { Row } from '../../components/lists/Row';
+import type { Site } from '../../domain/records';
+import { useAppNavigation } from '../../routes';
+
+export function SiteLink({ id, name, address }: Pick<Site, 'id' | 'name' | 'address'>) {
+  const navigation = useAppNavigation();
+  return (
+    <Row
+      leading={<IconDisc name="office-building-outline" />}
+      title={name}
+      detail={address}
+      onPress={() => navigation.navigate('Site', { siteId: id })}
+    />
+  );
+}
