@@ -36,12 +36,20 @@ export function useSubmit<Typed extends FieldValues, Values>(
   const [isSaving, setSaving] = useState(false);
   const [failedSaves, setFailedSaves] = useState(0);
   const [refused, setRefused] = useState<{ refusal: Refusal; problem: string | null } | null>(null);
-  const { subscribe } = form;
-  useEffect(
-    () =>
-      subscribe({ formState: { values: true }, callback: ({ name }) => name && setRefused(null) }),
-    [subscribe],
-  );
+  const { subscribe, clearErrors } = form;
+  useEffect(() => {
+    if (!refused) return;
+    const { field } = refused.refusal;
+    return subscribe({
+      formState: { values: true },
+      callback({ name }) {
+        if (!name) return;
+        setRefused(null);
+        // A change to any field may be the cure, such as another date for a weight.
+        if (field) clearErrors(field as FieldPath<Typed>);
+      },
+    });
+  }, [refused, subscribe, clearErrors]);
 
   function show(refusal: Refusal) {
     const { field = '' } = refusal;
