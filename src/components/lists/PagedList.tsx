@@ -1,4 +1,4 @@
-import { useMemo, type ReactElement, type ReactNode } from 'react';
+import { useEffect, useMemo, useRef, type ReactElement, type ReactNode } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 import type { Page } from '../../database/fragments';
 import { t } from '../../i18n';
@@ -9,6 +9,7 @@ import { Hairline } from './Row';
 
 /** What `PagedList` needs of an infinite query hook's result. */
 export interface PagedQuery<Item> extends QueryState<{ pages: Page<Item>[] }> {
+  originalArgs?: unknown;
   hasNextPage: boolean;
   isFetching: boolean;
   fetchNextPage(): unknown;
@@ -36,6 +37,13 @@ export function PagedList<Item extends { id: string }>(props: PagedListProps<Ite
   const { query, renderRow, controls, header, none, onClear } = props;
   const { data } = query;
   const items = useMemo(() => itemsOf({ data }), [data]);
+  const list = useRef<FlatList<Item>>(null);
+  // Another search, filter or sort starts from its first row.
+  const question = JSON.stringify(query.originalArgs);
+  useEffect(() => {
+    list.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [question]);
+
   const empty: BlankSlateProps = onClear
     ? {
         icon: 'magnify',
@@ -51,6 +59,7 @@ export function PagedList<Item extends { id: string }>(props: PagedListProps<Ite
       <Loaded query={query}>
         {() => (
           <FlatList
+            ref={list}
             data={items}
             renderItem={({ item }) => renderRow(item)}
             ItemSeparatorComponent={Hairline}
