@@ -11,7 +11,7 @@ export const intake = {
     overdrawn:
       'The book is overdrawn. Type what the scale reads to put it right, or leave this blank.',
   },
-  groups: { weight: 'Weight', source: 'Source', delivery: 'Delivery' },
+  groups: { weight: 'Weight', source: 'Source' },
   tag: {
     label: 'Tag',
     placeholder: 'Type or scan',
@@ -69,7 +69,8 @@ export const intake = {
     title: 'Receive stock',
     cylinders: 'Cylinders',
     addNew: 'Add a new cylinder',
-    addReturning: 'Add a returning one',
+    addReturning: 'Returning cylinder',
+    notAway: '{{tag}} isn’t with a supplier or a reclaimer, so it can’t come back.',
     total: 'Total',
     save: 'Receive',
     done_one: '{{count}} cylinder received',

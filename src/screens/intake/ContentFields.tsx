@@ -41,13 +41,16 @@ export function TypeField({ fields: { bind, follow } }: CylinderFieldsProps) {
   );
 }
 
-/** `sizeIsFixed` is for a cylinder that is coming back, whose capacity is not being asked for. */
-export function GasField({ fields, sizeIsFixed }: CylinderFieldsProps & { sizeIsFixed?: boolean }) {
+/** `keepsCapacity` is for a cylinder with a past, which a lower capacity could upset. */
+export function GasField({
+  fields,
+  keepsCapacity,
+}: CylinderFieldsProps & { keepsCapacity?: boolean }) {
   return (
     <RefrigerantField
       {...fields.bind('refrigerantId')}
       withMixed={fields.typed.type === 'recovery'}
-      onChosen={sizeIsFixed ? undefined : fields.follow('refrigerantId')}
+      onChosen={keepsCapacity ? undefined : fields.follow('refrigerantId')}
     />
   );
 }

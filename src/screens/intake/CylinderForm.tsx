@@ -11,6 +11,7 @@ import type { EditableCylinder } from '../../database/editableCylinder';
 import type { Day } from '../../domain/calendar';
 import { isOnHand } from '../../domain/fill';
 import { t } from '../../i18n';
+import type { Refusal } from '../../services/refusal';
 import { useCylinderEditPreviewQuery } from '../../store/cylinderEditing';
 import { useToday } from '../../store/phone';
 import { PlaceFields, placeRule } from '../cylinders/PlaceFields';
@@ -30,7 +31,6 @@ import { TermsFields } from './TermsFields';
 import { cylinderRules } from './typedCylinder';
 import { grossWhen, weightIn } from './typedWeights';
 import { useCylinderFields, type CylinderFieldsProps } from './useCylinderFields';
-import type { Refusal } from '../../services/refusal';
 
 export const cylinderFormRules = (today: Day) =>
   cylinderRules(today).extend({ supplierId: optionalRule(z.string()), place: placeRule });
@@ -64,7 +64,7 @@ export function CylinderForm({ edited, refusal }: CylinderFormProps) {
         ) : (
           <TypeField fields={fields} />
         )}
-        {isHere && <GasField fields={fields} />}
+        {isHere && <GasField fields={fields} keepsCapacity={!!edited} />}
       </Card>
       <Card>
         <WeightTitle />

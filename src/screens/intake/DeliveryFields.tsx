@@ -54,7 +54,7 @@ export function ArrivalFields({ fields, origin }: CylinderFieldsProps & Pick<Typ
   return (
     <>
       {isNew && <TypeField fields={fields} />}
-      <GasField fields={fields} sizeIsFixed={!isNew} />
+      <GasField fields={fields} keepsCapacity={!isNew} />
       <WeightTitle />
       {isNew && <SizeFields fields={fields} />}
       <GrossField

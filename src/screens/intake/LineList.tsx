@@ -14,6 +14,7 @@ import { useScanCode } from '../scan/ScanSheet';
 import { useFindCylinder } from '../scan/useFindCylinder';
 import { LineCard } from './LineCard';
 import { LineRow } from './LineRow';
+import { canComeBack } from './typedDelivery';
 import { TOO_MANY_LINES, useDeliveryLines } from './useDeliveryLines';
 
 const NO_GASES: Refrigerant[] = [];
@@ -44,8 +45,11 @@ export function LineList({ refusal }: { refusal: Refusal | null }) {
 
   async function pickReturning() {
     const cylinder = await openSheet(CylinderPicker, { filter: { status: 'away' } });
-    const remark = cylinder && delivery.admit(cylinder.tag, cylinder);
-    if (remark?.tone === 'warning') showToast('why', remark.text);
+    if (!cylinder) return;
+    const { tag } = cylinder;
+    if (!canComeBack(cylinder)) return showToast('why', t('intake.delivery.notAway', { tag }));
+    const remark = delivery.admit(tag, cylinder);
+    if (remark.tone === 'warning') showToast('why', remark.text);
   }
 
   return (

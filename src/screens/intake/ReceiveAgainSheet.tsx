@@ -10,7 +10,6 @@ import type { CylinderView } from '../../database/cylinders';
 import { t } from '../../i18n';
 import { useReceiveStockMutation } from '../../store/deliveries';
 import { useToday } from '../../store/phone';
-import { GroupTitle } from './ContentFields';
 import { ArrivalFields, DeliveryFields } from './DeliveryFields';
 import { deliveryRules, deliveryText, returningLine, type TypedLine } from './typedDelivery';
 import { useCylinderFields } from './useCylinderFields';
@@ -43,10 +42,9 @@ export function ReceiveAgainSheet({
       action={{ icon: 'check', title: t('intake.delivery.save') }}
       onCancel={close}
     >
-      <OnlyLine origin={line.origin} />
-      <Hairline />
-      <GroupTitle title={t('intake.groups.delivery')} />
       <DeliveryFields fromReclaimer={fromReclaimer} />
+      <Hairline />
+      <OnlyLine origin={line.origin} />
     </FormSheet>
   );
 }

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { FormScreen } from '../../components/forms/FormScreen';
 import { useSubmit } from '../../components/forms/useSubmit';
 import { useZodForm } from '../../components/forms/useZodForm';
-import { Card } from '../../components/layout';
+import { Wrap } from '../../components/layout';
 import { Pounds } from '../../components/Pounds';
 import { useOpenSheet } from '../../components/sheets/SheetHost';
 import { Text } from '../../components/Text';
@@ -11,7 +11,6 @@ import { showToast } from '../../components/toast';
 import { formatMoney, parseMoney } from '../../domain/money';
 import { isGeneratedTag } from '../../domain/tags';
 import { t } from '../../i18n';
-import { dotted } from '../../i18n/words';
 import { useAppNavigation, type ScreenProps } from '../../routes';
 import { useReceiveStockMutation } from '../../store/deliveries';
 import { useToday } from '../../store/phone';
@@ -53,9 +52,7 @@ export function ReceiveStockScreen({ route }: ScreenProps<'ReceiveStock'>) {
       summary={submission.provide(<Totals />)}
       action={{ icon: 'check', title: t('intake.delivery.save') }}
     >
-      <Card>
-        <DeliveryFields />
-      </Card>
+      <DeliveryFields />
       <LineList refusal={submission.refusal} />
     </FormScreen>
   );
@@ -70,12 +67,12 @@ function Totals() {
   );
   return (
     <View role="group" aria-label={t('intake.delivery.total')}>
-      <Text variant="note" color="muted">
-        {dotted(
-          t('journal.cylinders', { count: lines.length }),
-          costUsd > 0 && formatMoney(costUsd),
-        )}
-      </Text>
+      <Wrap>
+        <Text variant="note" color="muted">
+          {t('journal.cylinders', { count: lines.length })}
+        </Text>
+        {costUsd > 0 && <Text variant="noteStrong">{formatMoney(costUsd)}</Text>}
+      </Wrap>
       <Pounds lb={netLb} variant="stat" />
     </View>
   );

@@ -83,10 +83,10 @@ const useStyles = themedStyles(colors => ({
   tag: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: 6,
+    gap: 4,
     minWidth: '48.8%',
     minHeight: CONTROL_HEIGHT,
-    paddingLeft: 10,
+    paddingLeft: 8,
     borderRadius: RADIUS.control,
     backgroundColor: colors.field,
   },

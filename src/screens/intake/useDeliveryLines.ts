@@ -60,10 +60,10 @@ export function useDeliveryLines() {
 
   const open = useCallback(
     (index: number) => {
-      replace(present());
+      if (getValues('lines').some(hasOnlyATag)) replace(present());
       setOpenIndex(index);
     },
-    [present, replace],
+    [getValues, present, replace],
   );
 
   /** Takes in a tag that was scanned or picked, with the cylinder that has it, if one does. */
