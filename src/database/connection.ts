@@ -1,4 +1,5 @@
 import type { Sql } from 'sql-template-tag';
+import { createSerialQueue } from '../domain/serialQueue';
 import type { SqliteConnection, SqlValue } from '../platform';
 
 /** Runs statements written with the `sql` tag, which keeps every value out of their text. */
@@ -55,13 +56,7 @@ function statementsOn(connection: SqliteConnection): Db {
 /** Gives one connection to one read or write at a time, so that no read sees half a save. */
 export function createDatabase(connection: SqliteConnection): Database {
   const db = statementsOn(connection);
-  let lastTurn: Promise<unknown> = Promise.resolve();
-
-  function inTurn<Result>(work: () => Promise<Result>): Promise<Result> {
-    const turn = lastTurn.then(work);
-    lastTurn = turn.catch(() => undefined);
-    return turn;
-  }
+  const enqueue = createSerialQueue();
 
   async function transact<Result>(work: (db: Db) => Promise<Result>): Promise<Result> {
     await connection.execute('BEGIN IMMEDIATE', []);
@@ -77,8 +72,8 @@ export function createDatabase(connection: SqliteConnection): Database {
   }
 
   return {
-    read: work => inTurn(() => work(db)),
-    write: work => inTurn(() => transact(work)),
-    close: () => inTurn(() => connection.close()),
+    read: work => enqueue(() => work(db)),
+    write: work => enqueue(() => transact(work)),
+    close: () => enqueue(() => connection.close()),
   };
 }

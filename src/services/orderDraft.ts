@@ -2,6 +2,7 @@ import { z } from 'zod';
 import type { Db } from '../database/connection';
 import { readJournalId } from '../database/open';
 import { readRecord, readRows } from '../database/rows';
+import { createSerialQueue } from '../domain/serialQueue';
 import type { Journal } from './journal';
 import { continueOrder, saveOrder, type OrderInput } from './orders';
 import { storedValue } from './storedValue';
@@ -26,6 +27,8 @@ const lineText = z.object({
 
 const orderText = z.object({
   id: z.string(),
+  /** A draft is discarded when this differs from the current journal id, as after a company switch. */
+  journalId: z.string().optional(),
   /** The open order that the lines are for, if they are not for a new one. */
   orderId: z.string().nullable(),
   siteId: z.string(),
@@ -44,11 +47,9 @@ export type LineText = z.infer<typeof lineText>;
 
 export type FinishedOrder = OrderInput & Pick<OrderText, 'id' | 'orderId'>;
 
-// Each use takes a turn at the database, so that a slow write cannot bring back a cleared draft.
-const stored = storedValue(
-  'orderDraft',
-  z.object({ journalId: z.string().optional(), text: orderText }),
-);
+const storedDraft = storedValue('orderDraft', orderText);
+// Serializes storage calls, so a slow write cannot restore a draft that was cleared after it.
+const enqueue = createSerialQueue();
 
 /** A draft holds the ids that its records get, so the journal itself says whether it was saved. */
 async function wasSaved(db: Db, { id, lines }: OrderText | FinishedOrder) {
@@ -59,21 +60,22 @@ async function wasSaved(db: Db, { id, lines }: OrderText | FinishedOrder) {
   );
 }
 
-export const keepOrderDraft = ({ database, storage }: Journal, text: OrderText) =>
-  database.read(async db => stored.write(storage, { journalId: await readJournalId(db), text }));
+export const keepOrderDraft = ({ storage }: Journal, text: OrderText) =>
+  enqueue(() => storedDraft.write(storage, text));
 
-export const discardOrderDraft = ({ database, storage }: Journal) =>
-  database.read(() => stored.clear(storage));
+export const discardOrderDraft = ({ storage }: Journal) =>
+  enqueue(() => storedDraft.clear(storage));
 
-export const readOrderDraft = ({ database, storage }: Journal) =>
-  database.read(async db => {
-    const draft = await stored.read(storage);
-    if (!draft) return null;
-    if (draft.journalId === (await readJournalId(db)) && !(await wasSaved(db, draft.text)))
-      return draft.text;
-    await stored.clear(storage);
-    return null;
-  });
+export async function readOrderDraft(journal: Journal): Promise<OrderText | null> {
+  const draft = await enqueue(() => storedDraft.read(journal.storage));
+  if (!draft) return null;
+  const isUnfinished = await journal.database.read(
+    async db => draft.journalId === (await readJournalId(db)) && !(await wasSaved(db, draft)),
+  );
+  if (isUnfinished) return draft;
+  await discardOrderDraft(journal);
+  return null;
+}
 
 export async function finishOrderDraft(journal: Journal, order: FinishedOrder): Promise<void> {
   const { orderId } = order;

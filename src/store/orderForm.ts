@@ -1,11 +1,13 @@
+import type { Db } from '../database/connection';
+import { readJournalId } from '../database/open';
 import { readRecord } from '../database/rows';
-import type { Journal } from '../services/journal';
 import { foreseeLines, type DraftOrder } from '../services/lineOutlook';
 import {
   discardOrderDraft,
   finishOrderDraft,
   keepOrderDraft,
   readOrderDraft,
+  type OrderText,
 } from '../services/orderDraft';
 import { api, asking, reading, running, saving } from './api';
 
@@ -15,15 +17,22 @@ interface Origin {
   equipmentId?: string;
 }
 
-/** Where the work is, as far as the screen that opened the form knew it. */
-const workplaceOf = ({ database }: Journal, { orderId, siteId = '', equipmentId }: Origin) =>
-  database.read(async db => {
-    const order = orderId ? await readRecord(db, 'serviceOrders', orderId) : null;
-    const unit = equipmentId ? await readRecord(db, 'equipment', equipmentId) : null;
-    return order
-      ? { orderId: order.id, siteId: order.siteId, equipmentId: order.equipmentId }
-      : { orderId: null, siteId: unit?.siteId ?? siteId, equipmentId: unit?.id ?? null };
-  });
+/** The ids that a new order starts with, resolved from the route parameters. */
+export type OrderContext = Pick<OrderText, 'journalId' | 'orderId' | 'siteId' | 'equipmentId'>;
+
+async function readOrderContext(
+  db: Db,
+  { orderId, siteId = '', equipmentId }: Origin,
+): Promise<OrderContext> {
+  const order = orderId ? await readRecord(db, 'serviceOrders', orderId) : null;
+  const equipment = equipmentId ? await readRecord(db, 'equipment', equipmentId) : null;
+  return {
+    journalId: await readJournalId(db),
+    orderId: order?.id ?? null,
+    siteId: (order ?? equipment)?.siteId ?? siteId,
+    equipmentId: order?.equipmentId ?? equipment?.id ?? null,
+  };
+}
 
 export const {
   useOrderFormStartQuery,
@@ -39,7 +48,7 @@ export const {
     orderFormStart: build.query({
       ...running(async (journal, origin: Origin) => ({
         draft: await readOrderDraft(journal),
-        workplace: await workplaceOf(journal, origin),
+        context: await journal.database.read(db => readOrderContext(db, origin)),
       })),
       keepUnusedDataFor: 0,
     }),

@@ -1,5 +1,5 @@
 import { skipToken } from '@reduxjs/toolkit/query/react';
-import { useEffect, useRef, useState } from 'react';
+import { useEffect, useRef } from 'react';
 import { useFieldArray, useWatch } from 'react-hook-form';
 import { Button } from '../../components/buttons/Button';
 import { TextButton } from '../../components/buttons/TextButton';
@@ -35,20 +35,15 @@ function useKeptDraft(text: OrderText) {
   return () => void discard();
 }
 
-interface OrderEditorProps {
-  start: () => OrderText;
-  isResumed: boolean;
-}
-
-export function OrderEditor({ start, isResumed }: OrderEditorProps) {
+export function OrderEditor({ initialValues }: { initialValues: OrderText }) {
   const { measureBy } = usePreferences();
-  const form = useZodForm(orderRule(useToday()), useState(start)[0]);
+  const form = useZodForm(orderRule(useToday()), initialValues);
   const { control } = form;
   const { append, remove } = useFieldArray({ control, name: 'lines' });
   const text = useWatch({ control, compute: (typed: OrderText) => typed });
   const { lines, retry } = useLines(text);
   const equipment = useEquipmentQuery(text.equipmentId ?? skipToken).currentData;
-  const workplace = useWorkplace(form, lines[0], isResumed);
+  const workplace = useWorkplace(form, lines[0]);
   const discardDraft = useKeptDraft(text);
   const { submission, refusedLine, isNoLongerOpen, onlyCloses } = useOrderSave(form, text);
 

@@ -47,6 +47,7 @@ export const whenRule = (today: Day) => z.object(whenRules(today));
 export const orderRule = (today: Day) =>
   whenRule(today).extend({
     id: z.string(),
+    journalId: z.string().optional(),
     orderId: z.string().nullable(),
     siteId: z.string().min(1, t('orderForm.header.needsSite')),
     equipmentId: z.string().nullable(),

@@ -2,6 +2,7 @@ import { v7 as uuid } from 'uuid';
 import { whenText } from '../../components/forms/WhenFields';
 import type { Day } from '../../domain/calendar';
 import type { LineText, OrderText } from '../../services/orderDraft';
+import type { OrderContext } from '../../store/orderForm';
 
 /** What was said of one cylinder, and does not hold for another or for the other kind of line. */
 export const NO_ANSWERS = { switchGas: false, confirmExpired: false, beforeEntryId: null };
@@ -19,16 +20,14 @@ export const newLine = (start: Pick<LineText, 'kind' | 'cylinderId' | 'measureBy
   asMixed: false,
 });
 
-export const newOrder = (
-  today: Day,
-  start: Pick<OrderText, 'orderId' | 'siteId' | 'equipmentId' | 'lines'>,
-): OrderText => ({
-  ...start,
+export const createOrderText = (today: Day, context: OrderContext, line: LineText): OrderText => ({
+  ...context,
   ...whenText(today),
   id: uuid(),
   technician: '',
   notes: '',
   keepOpen: false,
+  lines: [line],
 });
 
 /** The gas may have flowed since, so each Before that was on screen is held against a changed book. */

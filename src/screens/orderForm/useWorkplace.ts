@@ -11,11 +11,10 @@ import type { Line } from './useLines';
 export function useWorkplace(
   form: Pick<UseFormReturn<OrderText>, 'getValues' | 'setValue'>,
   firstLine: Line | undefined,
-  isResumed: boolean,
 ) {
   const openSheet = useOpenSheet();
   const pickWorkplace = usePickWorkplace();
-  const [isAsking, setAsking] = useState(!isResumed && form.getValues('siteId') === '');
+  const [isAsking, setAsking] = useState(form.getValues('siteId') === '');
   // Equipment that takes the gas in hand is offered first.
   const refrigerantId = firstLine?.outlook?.book?.refrigerantId;
 

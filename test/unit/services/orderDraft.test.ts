@@ -1,3 +1,4 @@
+import { readJournalId } from '../../../src/database/open';
 import { weighCylinder } from '../../../src/services/cylinderActions';
 import {
   discardOrderDraft,
@@ -33,6 +34,7 @@ async function keepCharge(isForOpenOrder = false) {
   const answers = { switchGas: false, asMixed: false, confirmExpired: false, beforeEntryId: null };
   const text: OrderText = {
     ...shared,
+    journalId: await phone.read(readJournalId),
     date: 'Apr 15, 2027',
     time: '',
     technician: '',
@@ -104,6 +106,9 @@ test('a draft is not offered in another company’s journal', async () => {
 
 test('a write still under way does not bring back a discarded draft', async () => {
   const { text } = await keepCharge();
+  const { storage } = phone.journal;
+  const { setItem } = storage;
+  storage.setItem = (...item) => new Promise(setImmediate).then(() => setItem(...item));
   await Promise.all([keepOrderDraft(phone.journal, text), discardOrderDraft(phone.journal)]);
   expect(await readOrderDraft(phone.journal)).toBeNull();
 });
