@@ -60,6 +60,22 @@ export const asking = <Result, Arg = void>(work: JournalWork<Arg, Result>) => ({
   keepUnusedDataFor: 0,
 });
 
+export interface Preview<Outcome> {
+  outcome?: Outcome;
+  refusal?: Refusal;
+}
+
+/** Returns a refusal as data, not as an error, so it stays rendered while the next preview loads. */
+export const createPreviewEndpoint = <Outcome, Arg>(preview: JournalWork<Arg, Outcome>) =>
+  asking(async (journal, arg: Arg): Promise<Preview<Outcome>> => {
+    try {
+      return { outcome: await preview(journal, arg) };
+    } catch (error) {
+      if (error instanceof Refused) return { refusal: error.refusal };
+      throw error;
+    }
+  });
+
 /** A query straight on the database. */
 export const reading = <Result, Arg = void>(read: (db: Db, arg: Arg) => Promise<Result>) => ({
   ...running((journal, arg: Arg) => journal.database.read(db => read(db, arg))),

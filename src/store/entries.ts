@@ -1,7 +1,7 @@
 import { listEntries, readEntryDetail } from '../database/entries';
 import { correctEntry } from '../services/corrections';
 import { voidEntry } from '../services/voids';
-import { api, asking, paging, reading, saving } from './api';
+import { api, paging, createPreviewEndpoint, reading, saving } from './api';
 
 export const {
   useEntriesInfiniteQuery,
@@ -14,9 +14,9 @@ export const {
   endpoints: build => ({
     entries: build.infiniteQuery(paging(listEntries)),
     entry: build.query(reading(readEntryDetail)),
-    voidEntryPreview: build.query(asking(voidEntry.preview)),
+    voidEntryPreview: build.query(createPreviewEndpoint(voidEntry.preview)),
     voidEntry: build.mutation(saving(voidEntry)),
-    correctionPreview: build.query(asking(correctEntry.preview)),
+    correctionPreview: build.query(createPreviewEndpoint(correctEntry.preview)),
     correctEntry: build.mutation(saving(correctEntry)),
   }),
 });

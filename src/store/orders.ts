@@ -1,7 +1,7 @@
 import { countOrders, listOrders, readOrderDetail } from '../database/orders';
 import { continueOrder, editOrderNotes } from '../services/orders';
 import { voidOrder } from '../services/voids';
-import { api, asking, paging, reading, saving } from './api';
+import { api, paging, createPreviewEndpoint, reading, saving } from './api';
 
 export const {
   useOrdersInfiniteQuery,
@@ -20,7 +20,7 @@ export const {
       saving((journal, orderId: string) => continueOrder(journal, { orderId, lines: [] })),
     ),
     editOrderNotes: build.mutation(saving(editOrderNotes)),
-    voidOrderPreview: build.query(asking(voidOrder.preview)),
+    voidOrderPreview: build.query(createPreviewEndpoint(voidOrder.preview)),
     voidOrder: build.mutation(saving(voidOrder)),
   }),
 });

@@ -6,7 +6,6 @@ import { TextField } from '../../components/forms/TextField';
 import { useSubmit } from '../../components/forms/useSubmit';
 import { useZodForm } from '../../components/forms/useZodForm';
 import { WhenFields } from '../../components/forms/WhenFields';
-import { asRefusal } from '../../components/gates/useAttempt';
 import type { SheetProps } from '../../components/sheets/SheetHost';
 import { Text } from '../../components/Text';
 import { showToast } from '../../components/toast';
@@ -36,28 +35,31 @@ export function CorrectionSheet({ entry, close }: SheetProps<string> & { entry: 
     close(entryId);
   });
 
-  const soFar = useWatch({
+  const parsedInput = useWatch({
     control,
     compute: (typed: TypedCorrection) =>
       schema.safeParse({ ...typed, reason: ANY_REASON }).data ?? null,
   });
-  const { data, error } = useCorrectionPreviewQuery(soFar ?? skipToken);
-  const refusal = soFar && error && asRefusal(error);
-  const outcome = refusal
-    ? refusal.code !== 'nothingChanged' && <Obstacle refusal={refusal} onLeave={close} />
-    : soFar &&
-      data && (
-        <>
-          {data.lb !== entry.lb && (
-            <Text variant="note" color="muted">
-              {t('entries.correct.amount', { lb: data.lb, wasLb: entry.lb })}
-            </Text>
-          )}
-          <CylinderOutcome {...data} />
-        </>
-      );
-  // The outcome goes under the fields that it follows from.
-  const isReweighed = (soFar?.measure ?? soFar?.grossLb ?? soFar?.lb) !== undefined;
+  const preview = useCorrectionPreviewQuery(parsedInput ?? skipToken);
+  const { outcome, refusal } = (parsedInput && preview.data) ?? {};
+  // `data` can belong to earlier input. Only a refusal of the current input may disable the save.
+  const currentRefusal = preview.currentData?.refusal;
+  const previewResult = (
+    <>
+      {refusal && refusal.code !== 'nothingChanged' && (
+        <Obstacle refusal={refusal} onLeave={close} />
+      )}
+      {outcome && outcome.lb !== entry.lb && (
+        <Text variant="note" color="muted">
+          {t('entries.correct.amount', { lb: outcome.lb, wasLb: entry.lb })}
+        </Text>
+      )}
+      {outcome && <CylinderOutcome {...outcome} />}
+    </>
+  );
+  // The preview renders directly below the fields that changed.
+  const isReweighed =
+    (parsedInput?.measure ?? parsedInput?.grossLb ?? parsedInput?.lb) !== undefined;
 
   return (
     <FormSheet
@@ -65,16 +67,18 @@ export function CorrectionSheet({ entry, close }: SheetProps<string> & { entry: 
       action={{
         icon: 'check',
         title: t('entries.correct.action'),
-        unavailable: refusal && refusalMessage(refusal),
+        unavailable: submission.isDirty
+          ? currentRefusal && refusalMessage(currentRefusal)
+          : t('refusals.nothingChanged'),
       }}
       submission={submission}
       onCancel={close}
     >
       <WeightFields entry={entry} />
-      {isReweighed && outcome}
+      {isReweighed && previewResult}
       <ParticularFields entry={entry} />
       <WhenFields />
-      {!isReweighed && outcome}
+      {!isReweighed && previewResult}
       <TextField
         control={control}
         name="technician"

@@ -4,7 +4,6 @@ import { FormSheet } from '../../components/forms/FormSheet';
 import { TextField } from '../../components/forms/TextField';
 import { useSubmit } from '../../components/forms/useSubmit';
 import { useZodForm } from '../../components/forms/useZodForm';
-import { asRefusal } from '../../components/gates/useAttempt';
 import type { SheetProps } from '../../components/sheets/SheetHost';
 import { Text } from '../../components/Text';
 import { showToast } from '../../components/toast';
@@ -13,6 +12,7 @@ import type { Entry } from '../../domain/records';
 import { t } from '../../i18n';
 import { refusalMessage } from '../../i18n/words';
 import type { Consequence } from '../../services/voids';
+import type { Preview } from '../../store/api';
 import { useVoidEntryMutation, useVoidEntryPreviewQuery } from '../../store/entries';
 import { useVoidOrderMutation, useVoidOrderPreviewQuery } from '../../store/orders';
 import { CylinderOutcome, Obstacle } from './Outcome';
@@ -21,18 +21,18 @@ const schema = z.object({ reason: requiredTextRule('address') });
 
 interface VoidSheetProps extends SheetProps<never> {
   words: Record<'title' | 'body' | 'action' | 'done', string>;
-  preview: { data?: Consequence | Consequence[]; error?: unknown };
+  preview: { data?: Preview<Consequence | Consequence[]> };
   save: (reason: string) => Promise<unknown>;
 }
 
-function VoidSheet({ words, preview: { data = [], error }, save, close }: VoidSheetProps) {
+function VoidSheet({ words, preview, save, close }: VoidSheetProps) {
   const form = useZodForm(schema, { reason: '' });
   const submission = useSubmit(form, async ({ reason }) => {
     await save(reason);
     showToast('done', words.done);
     close();
   });
-  const refusal = error ? asRefusal(error) : null;
+  const { outcome = [], refusal } = preview.data ?? {};
   return (
     <FormSheet
       title={words.title}
@@ -50,7 +50,7 @@ function VoidSheet({ words, preview: { data = [], error }, save, close }: VoidSh
       ) : (
         <>
           <Text color="muted">{words.body}</Text>
-          {[data].flat().map(consequence => (
+          {[outcome].flat().map(consequence => (
             <CylinderOutcome key={consequence.cylinderId} {...consequence} />
           ))}
           <TextField
