@@ -47,6 +47,8 @@ export function EntryRow({ entry, seenFrom }: { entry: EntryView; seenFrom: 'cyl
   const movedLb = movementOf(entry);
   const particulars = entryParticulars(entry);
   const day = dayName(entry.date, useToday());
+  // A refillable may have held other gases than the one that it holds now.
+  const namesGas = seenFrom === 'site' || (entry.cylinderType !== 'disposable' && movedLb !== 0);
   return (
     <Row
       leading={
@@ -59,7 +61,7 @@ export function EntryRow({ entry, seenFrom }: { entry: EntryView; seenFrom: 'cyl
       struck={struck}
       badges={<EntryBadges entry={entry} />}
       detail={
-        seenFrom === 'site'
+        namesGas
           ? stacked(dotted(entry.refrigerantCode, ...particulars), dotted(day, entry.technician))
           : dotted(day, ...particulars, entry.technician)
       }
