@@ -10,7 +10,7 @@ import type { ComplianceReport, Recovery, Shipment } from '../../database/report
 import { formatDayInYear } from '../../domain/calendar';
 import { formatWeight } from '../../domain/weight';
 import { t } from '../../i18n';
-import { dotted } from '../../i18n/words';
+import { dotted, stacked } from '../../i18n/words';
 import { useAppNavigation } from '../../routes';
 import { useReportPeriod } from '../../store/reportMonth';
 import { useComplianceReportQuery } from '../../store/reports';
@@ -94,10 +94,10 @@ function RecoveryRow(recovery: Recovery) {
     <Row
       title={recovery.siteName}
       badges={recovery.disposal && <Badge label={t('journal.disposal')} />}
-      detail={[
+      detail={stacked(
         dotted(formatDayInYear(recovery.date), recovery.refrigerantCode, recovery.address),
         dotted(recovery.equipmentName, recovery.technician),
-      ].join('\n')}
+      )}
       trailing={<Pounds lb={recovery.lb} />}
       onPress={() => navigation.navigate('Entry', { entryId: recovery.entryId })}
     />
@@ -117,10 +117,10 @@ function ShipmentRow({ outcome, ...shipment }: Shipment) {
           />
         )
       }
-      detail={[
+      detail={stacked(
         dotted(formatDayInYear(shipment.date), shipment.refrigerantCode, shipment.tag),
         dotted(shipment.reference, shipment.technician),
-      ].join('\n')}
+      )}
       trailing={<Pounds lb={shipment.lb} />}
       onPress={() => navigation.navigate('Entry', { entryId: shipment.entryId })}
     />

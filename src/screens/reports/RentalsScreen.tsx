@@ -4,7 +4,7 @@ import { StatStrip } from '../../components/StatStrip';
 import type { OpenRental, RentalReport, SupplierRentals } from '../../database/reports/rentals';
 import { formatMoney } from '../../domain/money';
 import { t } from '../../i18n';
-import { dotted } from '../../i18n/words';
+import { dotted, stacked } from '../../i18n/words';
 import { useAppNavigation } from '../../routes';
 import { useReportPeriod } from '../../store/reportMonth';
 import { useRentalReportQuery } from '../../store/reports';
@@ -93,13 +93,13 @@ function RentalRow({ rentalDueDate, daysOverdue, depositUsd, ...rental }: OpenRe
           <Badge tone="danger" label={t('reports.rentals.daysOverdue', { count: daysOverdue })} />
         )
       }
-      detail={[
+      detail={stacked(
         dotted(
           rentalDueDate && t('reports.rentals.due', { date: rentalDueDate }),
           t('reports.rentals.held', { count: rental.daysHeld }),
         ),
         dotted(rental.refrigerantCode, rental.supplierName),
-      ].join('\n')}
+      )}
       trailing={
         depositUsd !== null && <Amount cents={depositUsd} label={t('reports.rentals.deposit')} />
       }

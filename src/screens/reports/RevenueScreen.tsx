@@ -57,14 +57,16 @@ function Revenue({ gases, totals }: RevenueReport) {
       ]}
     >
       <MarginCard {...totals} />
-      {hasAmounts(totals) && <StatStrip
-        stats={AMOUNTS.map(name => ({
-          label: t(`reports.revenue.${name}`),
-          value: amountText(totals[name], largestOf(totals)),
-          color: inkOf(totals[name]),
-        }))}
-/>}
-<MissingPrices gases={gases.filter(gas => gas.marginUsd === null)} />
+      {hasAmounts(totals) && (
+        <StatStrip
+          stats={AMOUNTS.map(name => ({
+            label: t(`reports.revenue.${name}`),
+            value: amountText(totals[name], largestOf(totals)),
+            color: inkOf(totals[name]),
+          }))}
+        />
+      )}
+      <MissingPrices gases={gases.filter(gas => gas.marginUsd === null)} />
       {putBackLb > 0 && <Note>{t('reports.revenue.putBack', { putBackLb })}</Note>}
     </ReportBody>
   );

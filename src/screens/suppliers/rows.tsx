@@ -10,7 +10,7 @@ import type { Purchase, PurchaseKey, PurchaseLine } from '../../database/purchas
 import type { SupplierAccount } from '../../database/suppliers';
 import { formatMoney, type Cents } from '../../domain/money';
 import { t } from '../../i18n';
-import { dayName, dotted, locationName } from '../../i18n/words';
+import { dayName, dotted, locationName, stacked } from '../../i18n/words';
 import { useAppNavigation } from '../../routes';
 import { useToday } from '../../store/phone';
 
@@ -45,7 +45,7 @@ export function SupplierRow({ supplier }: { supplier: SupplierAccount }) {
       leading={<IconDisc name="truck-outline" />}
       title={supplier.name}
       badges={isOverdue && <Badge tone="danger" label={t('journal.alertBadge.rentalOverdue')} />}
-      detail={`${supplier.returnLocation}\n${t('suppliers.rentalCount', { count: openRentals })}`.trim()}
+      detail={stacked(supplier.returnLocation, t('suppliers.rentalCount', { count: openRentals }))}
       trailing={depositFigure(supplier.depositsUsd, t('suppliers.held'))}
       onPress={() => navigation.navigate('Supplier', { supplierId: supplier.id })}
     />
@@ -61,7 +61,10 @@ export function OutstandingRow({ cylinder }: { cylinder: CylinderView }) {
       leading={<CylinderPicture cylinder={cylinder} />}
       title={cylinder.tag}
       badges={<AlertBadges cylinder={cylinder} />}
-      detail={`${due ? t('suppliers.due', { due }) : ''}\n${dotted(cylinder.refrigerantCode, locationName(cylinder))}`.trim()}
+      detail={stacked(
+        due && t('suppliers.due', { due }),
+        dotted(cylinder.refrigerantCode, locationName(cylinder)),
+      )}
       trailing={depositFigure(cylinder.depositUsd, t('suppliers.deposit'))}
       onPress={() => navigation.navigate('Cylinder', { cylinderId: cylinder.id })}
     />
