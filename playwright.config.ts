@@ -19,7 +19,11 @@ export default defineConfig({
     screenshot: 'only-on-failure',
   },
   webServer: {
-    command: `vite build ${vite} --minify false && vite preview ${vite} --port ${port}`,
+    command: [
+      'npm run --silent build:server',
+      `vite build ${vite} --minify false`,
+      `vite preview ${vite} --port ${port}`,
+    ].join(' && '),
     // React reports mistakes only in its development build, and the tests fail on any that it reports.
     env: { NODE_ENV: 'development' },
     port,

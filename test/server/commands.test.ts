@@ -2,9 +2,9 @@ import qrcode from 'qrcode';
 import { formatInvitation } from '../../src/domain/syncCode';
 import { readManagerStatus, setPin, unlockManager } from '../../src/services/pin';
 import { setCompanyName } from '../../src/services/settings';
-import { codeIn, runProgram } from '../support/sync/realServer';
+import { codeIn, overHttp, runProgram } from '../support/sync/realServer';
 import { syncAll, syncedPhone } from '../support/sync/syncedPhone';
-import { cuttableLine, newCompany, newDatabase, overHttp } from './fixtures';
+import { cuttableLine, newCompany, newDatabase } from './fixtures';
 
 const oneLine = (words: string) => ({
   code: 1,

@@ -1,11 +1,11 @@
 import { describeSyncContract } from '../support/sync/contract';
 import {
+  overHttp,
   startServer,
   throwawayDatabase,
   type RealServer,
   type ThrowawayDatabase,
 } from '../support/sync/realServer';
-import { overHttp } from './fixtures';
 
 let database: ThrowawayDatabase;
 let server: RealServer;

@@ -2,17 +2,10 @@ import { execFileSync } from 'node:child_process';
 import { runSql } from '../../dev/postgres';
 import { editRow, type Row } from '../../src/domain/rows';
 import { randomWork } from '../support/randomWork';
+import { overHttp } from '../support/sync/realServer';
 import { changeOf, entryRow, siteRow, STAMP } from '../support/sync/samples';
 import { contentsOf, syncAll, syncedPhone } from '../support/sync/syncedPhone';
-import {
-  callerFor,
-  cuttableLine,
-  newCompany,
-  newDatabase,
-  overHttp,
-  serve,
-  stallPushes,
-} from './fixtures';
+import { callerFor, cuttableLine, newCompany, newDatabase, serve, stallPushes } from './fixtures';
 
 test('eight writers through two servers and a reader miss no row', async () => {
   const url = await newDatabase();

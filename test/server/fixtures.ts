@@ -8,8 +8,6 @@ import { httpSyncClient } from '../../src/sync/httpClient';
 import { startServer, throwawayDatabase } from '../support/sync/realServer';
 import { caller } from '../support/sync/samples';
 
-export const overHttp = { access: { serverAddress: null, connect: httpSyncClient } };
-
 export const callerFor = (invitation: Invitation) => caller(httpSyncClient(invitation));
 
 const cleanUps: (() => unknown)[] = [];

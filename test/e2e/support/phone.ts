@@ -63,17 +63,24 @@ export function drive(page: Page) {
 
 export type Phone = ReturnType<typeof drive>;
 
+/** Returns an assertion that every error that `page` logged since this call matches `expected`. */
+export function watchConsoleErrors(page: Page, expected: RegExp | null): () => void {
+  const errors: string[] = [];
+  page.on('pageerror', error => errors.push(error.stack ?? error.message));
+  page.on('console', message => message.type() === 'error' && errors.push(message.text()));
+  return () =>
+    expect(
+      errors.filter(error => !expected?.test(error)),
+      'errors in the console',
+    ).toEqual([]);
+}
+
 export const test = base.extend<{ phone: Phone; expectedErrors: RegExp | null }>({
   expectedErrors: [null, { option: true }],
   phone: async ({ page, expectedErrors }, use) => {
-    const errors: string[] = [];
-    page.on('pageerror', error => errors.push(error.stack ?? error.message));
-    page.on('console', message => message.type() === 'error' && errors.push(message.text()));
+    const expectNoErrors = watchConsoleErrors(page, expectedErrors);
     await use(drive(page));
-    expect(
-      errors.filter(error => !expectedErrors?.test(error)),
-      'errors in the console',
-    ).toEqual([]);
+    expectNoErrors();
   },
 });
 

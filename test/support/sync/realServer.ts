@@ -6,6 +6,9 @@ import { createInterface } from 'node:readline';
 import { promisify } from 'node:util';
 import { findPostgres, runSql, withDatabase } from '../../../dev/postgres';
 import { readSyncCode, type Invitation } from '../../../src/domain/syncCode';
+import { httpSyncClient } from '../../../src/sync/httpClient';
+
+export const overHttp = { access: { serverAddress: null, connect: httpSyncClient } };
 
 // The programs run from here, where there is no .env to add to a test's settings.
 const BUILT = path.resolve('server/dist');

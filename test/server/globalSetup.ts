@@ -1,0 +1,1 @@
+export { prepareServer as default } from '../support/sync/realServer';
