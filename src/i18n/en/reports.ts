@@ -109,7 +109,8 @@ export const reports = {
     about: 'Due dates and deposits',
     headline: 'open',
     noneTitle: 'No open rentals',
-    noneBody: 'No rented cylinder is outstanding for {{month, month}}. One shows here from the day it is received until it goes back.',
+    noneBody:
+      'No rented cylinder is outstanding for {{month, month}}. One shows here from the day it is received until it goes back.',
     asOf: 'Open as of {{asOf, day}}',
     overdue: 'overdue',
     deposits: 'deposits',
