@@ -4,7 +4,7 @@ import type { Db } from '../database/connection';
 import { readEntryRecords } from '../database/entries';
 import { readRefrigerantsById } from '../database/refrigerants';
 import { readRecord, readRows } from '../database/rows';
-import { dayOf, type Day } from '../domain/calendar';
+import { dayOf, timeOf, type Day } from '../domain/calendar';
 import { UNUSED_ENTRY_FIELDS, type Moment } from '../domain/ledger/entries';
 import { momentFor, type When } from '../domain/ledger/timing';
 import {
@@ -104,13 +104,16 @@ export class Change {
     ledger.cylinder = { ...ledger.cylinder, ...this.rowsByKey.get(`cylinders/${id}`)?.fields };
   }
 
-  workDate(date: Day = this.today): Day {
+  /** Returns `date`, which defaults to today. Refuses a `date` and `time` in the future. */
+  resolveWorkDate({ date = this.today, time }: When): Day {
     if (date > this.today) refuse('futureDate', {}, 'date');
+    if (date === this.today && time && time > timeOf(this.now)) refuse('futureTime', {}, 'time');
     return date;
   }
 
-  moment(ledger: Ledger, { date, time }: When = {}): Moment {
-    return momentFor({ date: this.workDate(date), time }, ledger.entries, this.now);
+  resolveMoment(ledger: Ledger, when: When = {}): Moment {
+    const date = this.resolveWorkDate(when);
+    return momentFor({ date, time: when.time }, ledger.entries, this.now);
   }
 
   /** `field` is the form field to blame if the entry turns out to be at fault. */

@@ -65,7 +65,9 @@ export const correctEntry = managerService(async (change, correction: Correction
   const { entry, ledger } = await findMendable(change, correction.id);
   const { date = entry.date, time, reason } = correction;
   const isMoved = date !== entry.date || (time ?? entry.time) !== entry.time;
-  const moment = isMoved ? change.moment(ledger, { date, time }) : { date, time: entry.time };
+  const moment = isMoved
+    ? change.resolveMoment(ledger, { date, time })
+    : { date, time: entry.time };
   const mends: Partial<Entry> = {
     ...moment,
     ...given(correction, 'technician'),

@@ -38,7 +38,7 @@ export const reading = ({ cylinder }: Ledger, grossLb: Weight) => ({
 
 /** The book at the moment of a new entry, and the fields that every such entry starts from. */
 function bookAt(change: Change, ledger: Ledger, when: When) {
-  const moment = change.moment(ledger, when);
+  const moment = change.resolveMoment(ledger, when);
   const book = ledger.stateAt(moment);
   const base = { ...moment, kind: 'adjust', refrigerantId: book.refrigerantId } satisfies NewEntry;
   return { book, base, heldLb: Math.max(book.netLb, 0) };

@@ -24,12 +24,12 @@ export interface CylinderInput extends Omit<Cylinder, 'id' | 'createdAt' | 'dele
 /** Brings a cylinder that the company already holds into the journal. */
 export const tagCylinder = service(async (change, input: CylinderInput & When) => {
   await requireFreeTag(change, input.tag);
-  const terms = await settleTerms(change, input, change.workDate(input.date));
+  const terms = await settleTerms(change, input, change.resolveWorkDate(input));
   const ledger = await change.createCylinder({ ...input, ...terms });
   change.addEntry(
     ledger,
     {
-      ...change.moment(ledger, input),
+      ...change.resolveMoment(ledger, input),
       ...(await locate(change, input.place)),
       ...reading(ledger, input.grossLb),
       kind: 'acquire',

@@ -21,7 +21,7 @@ export const deleteRecord = managerService(async (change, { table, id }: Deletab
   const ledger = await change.liveLedger(id);
   const { refrigerantId, netLb } = ledger.state();
   const entry = change.addEntry(ledger, {
-    ...change.moment(ledger),
+    ...change.resolveMoment(ledger),
     ...termsOf(ledger.cylinder),
     kind: 'adjust',
     subkind: 'delete',

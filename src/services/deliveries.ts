@@ -34,7 +34,7 @@ export const receiveStock = service(async (change, delivery: Delivery) => {
   const { lines, supplierId, reference } = delivery;
   if (lines.length === 0) refuse('deliveryIsEmpty');
   if (lines.length > MAX_DELIVERY_LINES) refuse('tooManyLines', { most: MAX_DELIVERY_LINES });
-  const date = change.workDate(delivery.date);
+  const date = change.resolveWorkDate(delivery);
   const location = await locate(change, delivery.place);
 
   const received: Cylinder[] = [];
@@ -51,7 +51,7 @@ export const receiveStock = service(async (change, delivery: Delivery) => {
       change.addEntry(
         ledger,
         {
-          ...change.moment(ledger, delivery),
+          ...change.resolveMoment(ledger, delivery),
           ...location,
           ...reading(ledger, line.grossLb),
           kind: 'acquire',
@@ -91,7 +91,7 @@ async function enrol(
 async function welcomeBack(change: Change, line: ReturningLine, delivery: Delivery) {
   const ledger = await change.liveLedger(line.cylinderId);
   const { cylinder } = ledger;
-  const moment = change.moment(ledger, delivery);
+  const moment = change.resolveMoment(ledger, delivery);
   await change.editCylinder(ledger, { dotExpiry: line.dotExpiry });
 
   // Coming back from the reclaimer continues a stay, on the terms that it had.

@@ -50,7 +50,7 @@ export async function placeLine(
 ): Promise<PlacedLine> {
   const ledger = await change.liveLedger(cylinderId);
   const weighing = ledger.entries.find(entry => entry.id === beforeEntryId);
-  const moment = weighing ? momentJustBefore(weighing) : change.moment(ledger, when);
+  const moment = weighing ? momentJustBefore(weighing) : change.resolveMoment(ledger, when);
   return { ledger, moment, book: ledger.stateAt(moment) };
 }
 

@@ -35,7 +35,7 @@ export async function equipmentAt(change: Change, { siteId, equipmentId }: Workp
 async function addVisit(change: Change, order: ServiceOrder, visit: Visit): Promise<Entry[]> {
   if (visit.lines.length > MAX_ORDER_LINES) refuse('tooManyLines', { most: MAX_ORDER_LINES });
   const context = {
-    date: change.workDate(visit.date),
+    date: change.resolveWorkDate(visit),
     time: visit.time,
     technician: visit.technician || change.technician,
     serviceOrderId: order.id,
@@ -63,7 +63,7 @@ export const saveOrder = service(async (change, input: OrderInput) => {
     id: input.id,
     siteId: input.siteId,
     equipmentId: input.equipmentId,
-    date: change.workDate(input.date),
+    date: change.resolveWorkDate(input),
     technician: input.technician || change.technician,
     notes: input.notes ?? '',
     status: input.keepOpen ? 'open' : 'closed',

@@ -6,6 +6,7 @@ export const refusals = {
   notFound: 'That record isn’t on this phone. Sync, then try again.',
   recordDeleted: '{{name}} has been deleted. A manager can restore it.',
   futureDate: 'Work can’t be dated in the future.',
+  futureTime: 'That time hasn’t come yet today. Check the date, or leave the time blank for now.',
   tooManyLines: 'At most {{most}} lines can be saved at once.',
   nothingChanged: 'Nothing has been changed yet.',
 

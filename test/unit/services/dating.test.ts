@@ -1,4 +1,5 @@
 /** @jest-environment ./test/support/zoneEnvironment.ts */
+import { correctEntry } from '../../../src/services/corrections';
 import { returnCylinder } from '../../../src/services/cylinderActions';
 import { JUG, refusalOf, TANK } from '../../support/phone';
 import { inTimeZone, ZONES } from '../../support/timeZone';
@@ -29,17 +30,27 @@ test('an opening counts from the cylinder’s earliest entry, so no month goes b
   expect(await phone.balance()).toMatchObject({ opening: 20_00, received: 0 });
 });
 
-test('nothing can be dated tomorrow', async () => {
-  const phone = await officePhone();
-  const [jug, date] = [await phone.tag(), '2027-04-16'];
+test.each([
+  ['tomorrow', { date: '2027-04-16' }, { code: 'futureDate', field: 'date' }],
+  ['later today', { time: '10:01:00.000' }, { code: 'futureTime', field: 'time' }],
+])('nothing can be dated %s', async (_name, when, expected) => {
+  const phone = await officePhone('2027-04-15T10:00');
+  const jug = await phone.tag();
+  const { id } = await phone.latest(jug);
   const saves = [
-    () => phone.order([charge(jug, 1_00)], { date }),
-    () => phone.tag({ tag: 'NEW', date }),
-    () => phone.receive([{ ...JUG, tag: 'NEW' }], { date }),
-    () => phone.reclaim(jug, { date }),
+    () => phone.order([charge(jug, 1_00)], when),
+    () => phone.tag({ tag: 'NEW', ...when }),
+    () => phone.receive([{ ...JUG, tag: 'NEW' }], when),
+    () => phone.reclaim(jug, when),
+    () => correctEntry(phone.journal, { id, reason: 'Wrong day', ...when }),
   ];
-  for (const save of saves)
-    expect(await refusalOf(save())).toMatchObject({ code: 'futureDate', field: 'date' });
+  for (const save of saves) expect(await refusalOf(save())).toMatchObject(expected);
+});
+
+test('the current minute is accepted as a work time', async () => {
+  const phone = await officePhone('2027-04-15T10:00');
+  const jug = await phone.tag({ time: '10:00:00.000' });
+  expect(await phone.latest(jug)).toMatchObject({ date: '2027-04-15', time: '10:00:00.000' });
 });
 
 test('a line is judged by where the cylinder was on its date', async () => {
