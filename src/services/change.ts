@@ -3,7 +3,7 @@ import type { z } from 'zod';
 import type { Db } from '../database/connection';
 import { readEntryRecords } from '../database/entries';
 import { readRefrigerantsById } from '../database/refrigerants';
-import { readRecord, readRows } from '../database/rows';
+import { lookUpRows, readRecord, readRows, type RowKey } from '../database/rows';
 import { dayOf, timeOf, type Day } from '../domain/calendar';
 import { UNUSED_ENTRY_FIELDS, type Moment } from '../domain/ledger/entries';
 import { momentFor, type When } from '../domain/ledger/timing';
@@ -15,7 +15,7 @@ import {
   type Refrigerant,
   type Table,
 } from '../domain/records';
-import { createRow, editRow, type Row, type Stamp } from '../domain/rows';
+import { createRow, editRow, keyOf, type Row, type Stamp } from '../domain/rows';
 import type { Journal } from './journal';
 import { Ledger } from './ledger';
 import { refuse, Refused, type Refusal } from './refusal';
@@ -33,6 +33,8 @@ export class Change {
   private readonly now: number;
   private readonly stamp: Stamp;
   private readonly rowsByKey = new Map<string, Row>();
+  /** Created rows whose id came from the caller, and so may already be stored. */
+  private readonly suppliedKeys: RowKey[] = [];
   private readonly ledgers = new Map<string, Ledger>();
   private gasesRead?: Promise<Map<string, Refrigerant>>;
 
@@ -58,12 +60,14 @@ export class Change {
       ...fields,
       id: fields.id ?? uuid(),
     }) as RecordOf<T>;
-    this.rowsByKey.set(`${table}/${record.id}`, createRow(table, record, stamp));
+    const row = createRow(table, record, stamp);
+    if (fields.id !== undefined) this.suppliedKeys.push(row);
+    this.rowsByKey.set(keyOf(row), row);
     return record;
   }
 
   async edit<T extends Table>(table: T, id: string, edits: Partial<NewRecord<T>>): Promise<void> {
-    const key = `${table}/${id}`;
+    const key = keyOf({ table, id });
     const row =
       this.rowsByKey.get(key) ?? (await readRows(this.db, table, [id]))[0] ?? refuse('notFound');
     const edited = editRow(
@@ -101,7 +105,8 @@ export class Change {
   async editCylinder(ledger: Ledger, edits: Partial<Cylinder>): Promise<void> {
     const { id } = ledger.cylinder;
     await this.edit('cylinders', id, edits);
-    ledger.cylinder = { ...ledger.cylinder, ...this.rowsByKey.get(`cylinders/${id}`)?.fields };
+    const edited = this.rowsByKey.get(keyOf({ table: 'cylinders', id }));
+    ledger.cylinder = { ...ledger.cylinder, ...edited?.fields };
   }
 
   /** Returns `date`, which defaults to today. Refuses a `date` and `time` in the future. */
@@ -116,8 +121,8 @@ export class Change {
     return momentFor({ date, time: when.time }, ledger.entries, this.now);
   }
 
-  /** `field` is the form field to blame if the entry turns out to be at fault. */
-  addEntry(ledger: Ledger, fields: NewEntry, field?: string, id: string = uuid()): Entry {
+  /** `field` is the form path on which a fault in the entry is reported. `id` defaults to a new one. */
+  addEntry(ledger: Ledger, fields: NewEntry, field?: string, id?: string): Entry {
     const latest = ledger.entries.reduce(
       (most, { createdAt }) => Math.max(most, Date.parse(createdAt)),
       0,
@@ -149,7 +154,10 @@ export class Change {
     return [...this.ledgers.values()].flatMap(ledger => ledger.objection() ?? []);
   }
 
-  checkedRows(): Row[] {
+  /** Returns the rows to store. Refuses if a new row's id is in use, or a ledger gains a fault. */
+  async validateRows(): Promise<Row[]> {
+    const findStoredRow = await lookUpRows(this.db, this.suppliedKeys);
+    if (this.suppliedKeys.some(findStoredRow)) refuse('alreadySaved');
     const [objection] = this.objections();
     if (objection) throw new Refused(objection);
     return [...this.rowsByKey.values()];

@@ -22,7 +22,7 @@ export function service<Input, Result>(
 ): Service<Input, Result> {
   async function plan(change: Change, input: Input) {
     const result = await work(change, input);
-    return { result, rows: change.checkedRows() };
+    return { result, rows: await change.validateRows() };
   }
 
   async function save(journal: Journal, input: Input): Promise<Result> {

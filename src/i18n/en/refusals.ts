@@ -8,6 +8,7 @@ export const refusals = {
   futureDate: 'Work can’t be dated in the future.',
   futureTime: 'That time hasn’t come yet today. Check the date, or leave the time blank for now.',
   tooManyLines: 'At most {{most}} lines can be saved at once.',
+  alreadySaved: 'This has already been saved.',
   nothingChanged: 'Nothing has been changed yet.',
 
   needsTechnician: 'Enter your name first.',

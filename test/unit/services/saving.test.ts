@@ -4,6 +4,7 @@ import { stampOf } from '../../../src/domain/rows';
 import { editSite } from '../../../src/services/sites';
 import { failEachStatement } from '../../support/failingSqlite';
 import { dumpTables } from '../../support/journals';
+import { refusalOf } from '../../support/phone';
 import { randomWork } from '../../support/randomWork';
 import { ACTIONS } from '../../support/randomWork/actions';
 import { charge, officePhone, type OfficePhone } from '../../support/work';
@@ -57,6 +58,20 @@ test('one save is one change waiting, which names every row that it wrote', asyn
     ['transactions', first!.id],
     ['transactions', second!.id],
   ]);
+});
+
+test.each([
+  ['an order', { id: 'order-1' }, {}],
+  ['a line', {}, { entryId: 'line-1' }],
+])('%s with an id that is already stored overwrites nothing', async (_name, order, line) => {
+  const jug = await phone.tag();
+  await phone.order([charge(jug, 1_00, line)], order);
+  const expected = await dumpTables(phone);
+
+  const refusal = await refusalOf(phone.order([charge(jug, 2_00, line)], order));
+
+  expect(refusal).toMatchObject({ code: 'alreadySaved' });
+  expect(await dumpTables(phone)).toEqual(expected);
 });
 
 describe('an edit', () => {
