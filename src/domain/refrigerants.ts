@@ -4,18 +4,21 @@ import { plainTyping } from './text';
 const MIXED_CODE = 'MIXED';
 const DESIGNATION = /^(?:r|hcfc|hfc|hfo|cfc)?([1-9]\d{1,3})([a-z]{0,4})(?:\(([ez])\))?$/;
 const BLEND_NUMBER = /^[45]\d\d$/;
-// R-407A and R-407C are different gases, so a 400 number means nothing without its letter.
-const WHOLE_BLEND = /^(4\d\d[a-z]|5\d\d[a-z]?)$/;
+// R-407A and R-407C are different gases, so a blend needs its letter. R-500 to R-506 have none.
+const WHOLE_BLEND = /^(50[0-6]|(?!50[0-6])\d{3}[a-z])$/;
+// Commonly written without their suffix: "134" is R-134a and "507" is R-507A.
+const NUMBERS_IMPLYING_SUFFIX_A = ['134', '152', '507'];
 
 /**
- * Writes `r410a`, `R 410A` or `410A` as R-410A, or gives null for what is no refrigerant number.
- * Blends take a capital letter and isomers a small one (R-134a).
+ * Returns R-410A for `r410a`, `R 410A` or `410A`, and null if `typed` is not a refrigerant number.
+ * A blend's suffix is uppercase and an isomer's is lowercase (R-134a).
  */
 export function normalizeCode(typed: string): string | null {
   const text = plainTyping(typed).replace(/[ -]/g, '');
   if (text === MIXED_CODE.toLowerCase()) return MIXED_CODE;
-  const [, number, letters = '', isomer] = DESIGNATION.exec(text) ?? [];
+  const [, number, typedLetters, isomer] = DESIGNATION.exec(text) ?? [];
   if (!number) return null;
+  const letters = typedLetters || (NUMBERS_IMPLYING_SUFFIX_A.includes(number) ? 'a' : '');
   const isBlend = BLEND_NUMBER.test(number);
   if (isBlend && !WHOLE_BLEND.test(number + letters)) return null;
   const suffix = isBlend ? letters.toUpperCase() : letters;

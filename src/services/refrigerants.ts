@@ -12,13 +12,10 @@ export const addRefrigerant = service(
   async (change, input: RefrigerantInput) => {
     const code = normalizeCode(input.code) ?? refuse('notARefrigerantCode', {}, 'code');
     const id = refrigerantIdOf(code);
-    // The trade says "134" for R-134a and "507" for R-507A.
-    const listed =
-      (await readRecord(change.db, 'refrigerants', id)) ??
-      (await readRecord(change.db, 'refrigerants', `${id}a`));
-    if (listed) refuse('refrigerantExists', { code: listed.code }, 'code');
+    const existing = await readRecord(change.db, 'refrigerants', id);
+    if (existing) refuse('refrigerantExists', { code: existing.code }, 'code');
 
-    // Another phone may have added this gas too, so what is left blank here must not outrank it.
+    // Null fields get OLDEST_STAMP, so they lose the merge if another phone added this gas too.
     const blank = {
       id,
       code,

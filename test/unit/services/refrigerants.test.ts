@@ -41,6 +41,11 @@ test.each([
   });
 });
 
+test('R-600 can be added beside its isomer R-600a', async () => {
+  await add('R-600a');
+  expect(await add('R-600')).toMatchObject({ id: 'r600', code: 'R-600' });
+});
+
 test('a trade name is not a code', async () => {
   expect(await refusalOf(add('Puron'))).toMatchObject({
     code: 'notARefrigerantCode',
