@@ -3,9 +3,9 @@ export const TEXT_LIMITS = { tag: 200, name: 120, address: 300, notes: 4000 } as
 
 // PostgreSQL can store neither a NUL nor half of a surrogate pair.
 const PAIR_OR_UNSTORABLE = /([\ud800-\udbff][\udc00-\udfff])|[\0\ud800-\udfff]/g;
-// Scanners and pasted text bring these along unseen.
+// Control characters, soft hyphens, zero-width spaces and bidi marks, from scanners and pasted text.
 // eslint-disable-next-line no-control-regex
-const INVISIBLE = /[\x01-\x08\x0e-\x1f\x7f\u200b\u200e\u200f\u2060]/g;
+const INVISIBLE = /[\x01-\x08\x0e-\x1f\x7f\xad\u200b\u200e\u200f\u202a-\u202e\u2060-\u2069]/g;
 
 const storablePart = (text: string) => text.replace(PAIR_OR_UNSTORABLE, '$1');
 

@@ -10,6 +10,8 @@ describe('tags', () => {
     ['tb-0114', ' TB-0114 '],
     ['TB-0114\r\n', 'TB-0114'],
     ['\x1dTB-0114\u200b', 'TB-0114'],
+    ['\u202dTB-0114\u202c', 'TB-0114'],
+    ['\u2068TB-\u00ad0114\u2069', 'TB-0114'],
     ['RC  7', 'rc 7'],
     ['036000291452', '0036000291452'],
   ])('%j and %j are one tag', (one, other) => {
@@ -40,7 +42,10 @@ describe('refrigerant codes', () => {
     ['134A', 'R-134a'],
     ['HCFC 22', 'R-22'],
     ['R600A', 'R-600a'],
+    ['R600', 'R-600'],
     ['502', 'R-502'],
+    ['134', 'R-134a'],
+    ['R-507', 'R-507A'],
     ['HFO-1234YF', 'R-1234yf'],
     ['r1234ze(e)', 'R-1234ze(E)'],
     ['Mixed', 'MIXED'],
@@ -48,7 +53,7 @@ describe('refrigerant codes', () => {
     expect(normalizeCode(typed)).toBe(code);
   });
 
-  test.each(['', 'R', 'Puron', '407', 'R-410AA', 'R-022', 'R-41000', '=1+1'])(
+  test.each(['', 'R', 'Puron', '407', '513', 'R-410AA', 'R-022', 'R-41000', '=1+1'])(
     '%j is no code',
     typed => {
       expect(normalizeCode(typed)).toBeNull();
