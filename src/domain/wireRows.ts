@@ -62,7 +62,7 @@ const FIELD_SCHEMAS = new Map(TABLES.map(table => [table, withoutId(recordSchema
 const inWords = ({ issues: [issue] }: z.ZodError) =>
   [issue?.path.join('.'), issue?.message].filter(Boolean).join(': ').slice(0, 200);
 
-/** Checks and unpacks what came over the wire, or says what is wrong with it. */
+/** Validates and unpacks `sent`, or returns its first validation error as `flaw`. */
 export function readWireRow(sent: unknown): Row | { flaw: string } {
   const outer = envelope.safeParse(sent);
   if (!outer.success) return { flaw: inWords(outer.error) };
@@ -72,7 +72,8 @@ export function readWireRow(sent: unknown): Row | { flaw: string } {
 
   const { shape } = recordSchemas[row.table];
   for (const field in outer.data.fields) {
-    if (!Object.hasOwn(shape, field) && !laterField.safeParse([field, row.fields[field]]).success)
+    const isKnownField = field !== 'id' && Object.hasOwn(shape, field);
+    if (!isKnownField && !laterField.safeParse([field, row.fields[field]]).success)
       return { flaw: 'Has an unknown field whose name or value cannot be stored' };
   }
   return row;

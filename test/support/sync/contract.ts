@@ -26,6 +26,7 @@ const BAD_CHANGES: [what: string, reason: string, rows: Row[]][] = [
   ['a missing field', 'invalid', [siteRow({ name: undefined })]],
   ['a nested later field', 'invalid', [withFields(siteRow(), { photo: {} })]],
   ['a reserved field name', 'invalid', [withFields(siteRow(), { constructor: 1 })]],
+  ['an id among the fields', 'invalid', [withFields(siteRow(), { id: '\0' })]],
   ['a stamp past updatedAt', 'invalid', [{ ...siteRow(), stamps: { name: 9e15 } }]],
   ['an enormous row', 'tooLarge', [withFields(siteRow(), manyLaterFields)]],
   ['a repeated id', 'repeatedId', twice(entryRow())],

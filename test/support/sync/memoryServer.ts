@@ -95,5 +95,3 @@ export function memoryServer(clock: Clock = Date) {
     },
   };
 }
-
-export type MemoryServer = ReturnType<typeof memoryServer>;
