@@ -4,6 +4,17 @@ import { readServerAddress } from '../../src/domain/syncCode';
 
 const EXAMPLE_URL = 'postgres://USER:PASSWORD@HOST:5432/DATABASE';
 
+const proxyAddress = z.union([
+  z.enum(['loopback', 'linklocal', 'uniquelocal']),
+  z.ipv4(),
+  z.ipv6(),
+  z.cidrv4(),
+  z.cidrv6(),
+]);
+
+const isProxyList = (list: string) =>
+  list.split(',').every(address => proxyAddress.safeParse(address.trim()).success);
+
 const schema = z.object({
   DATABASE_URL: z
     .string(`is not set. Set it to PostgreSQL's address, as in ${EXAMPLE_URL}`)
@@ -16,7 +27,13 @@ const schema = z.object({
     .transform(read => ('address' in read ? read.address : null))
     .pipe(z.string('must be an https:// address'))
     .optional(),
-  TRUST_PROXY: z.string().default('loopback'),
+  TRUST_PROXY: z
+    .string()
+    .refine(
+      isProxyList,
+      'must list IP addresses, CIDR ranges, loopback, linklocal or uniquelocal, with commas',
+    )
+    .default('loopback'),
   LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error']).default('info'),
 });
 

@@ -27,6 +27,17 @@ test('a missing or mistaken setting is named in one line', async () => {
   );
 });
 
+test('a TRUST_PROXY that names no address is reported in one line', async () => {
+  const env = { DATABASE_URL: await newDatabase(), TRUST_PROXY: 'true' };
+  await expect(runProgram('main', env)).rejects.toMatchObject(oneLine('TRUST_PROXY'));
+});
+
+test('TRUST_PROXY takes a list of addresses, ranges and range names', async () => {
+  const TRUST_PROXY = 'loopback, 192.0.2.7,192.0.2.0/24, 2001:db8::/32';
+  const env = { DATABASE_URL: await newDatabase(), TRUST_PROXY };
+  expect(await runProgram('company', env, 'list')).toContain('no companies');
+});
+
 test('create prints the code in groups, and a QR code of the address and the code', async () => {
   const env = { DATABASE_URL: await newDatabase(), PUBLIC_URL: 'sync.example.com/' };
   const output = await runProgram('company', env, 'create', 'Acme Air');
