@@ -6,10 +6,10 @@ import type { Change } from './change';
 import { reading, requirePlausibleReading, requirePlausibleShipment } from './cylinderActions';
 import type { Ledger } from './ledger';
 import { isSale, weightsOf, type LineKind, type Measure } from './lines';
+import { assignOrder } from './orderAssignment';
 import type { Workplace } from './orders';
 import { locate, type Place } from './places';
 import { refuse } from './refusal';
-import { rehouse } from './rehousing';
 import { managerService } from './service';
 import { arrivalOf, followArrival } from './stays';
 import { consequenceOf, findMendable } from './voids';
@@ -109,7 +109,7 @@ async function mendsFor(
         ...given(correction, action === 'charge' ? 'leak' : 'disposal'),
         ...(isSale(action, ledger.cylinder) && given(correction, 'pricePerLb', 'costPerLb')),
         ...remeasure(ledger, entry, action, moment, correction.measure),
-        ...(await rehouse(change, entry, { ...correction, date: moment.date })),
+        ...(await assignOrder(change, entry, { ...correction, date: moment.date })),
       };
     case 'opening':
     case 'acquire':

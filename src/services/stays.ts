@@ -36,8 +36,26 @@ export const arrivalOf = (ledger: Ledger) =>
     .steps.filter(({ entry, before }) => entry.kind === 'acquire' && before.status === 'returned')
     .at(-1)?.entry;
 
-/** With its latest stay voided, a cylinder shows the terms on which it was last returned. */
-export async function revertTerms(change: Change, ledger: Ledger): Promise<void> {
+/** True for the receipt that began the latest stay, and for a duplicate of it from another phone. */
+export function isLatestArrival(ledger: Ledger, entryId: string): boolean {
+  const { steps } = ledger.fold();
+  const arrival = arrivalOf(ledger);
+  const duplicates = steps
+    .slice(steps.findIndex(step => step.entry === arrival))
+    .filter(step => step.fault === 'receivedWhileHere');
+  return arrival?.id === entryId || duplicates.some(step => step.entry.id === entryId);
+}
+
+/** Replaces the terms that `voided` set: with a remaining duplicate's, else the previous stay's. */
+export async function undoArrival(change: Change, ledger: Ledger, voided: Entry): Promise<void> {
+  const arrival = arrivalOf(ledger);
+  if (arrival && ledger.state().status !== 'returned')
+    await followArrival(change, ledger, voided, arrival);
+  else await revertTerms(change, ledger);
+}
+
+/** Restores the terms that the cylinder's latest return entry recorded. */
+async function revertTerms(change: Change, ledger: Ledger): Promise<void> {
   const ending = ledger
     .fold()
     .steps.filter(({ entry }) => entry.kind === 'return')

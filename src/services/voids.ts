@@ -7,7 +7,7 @@ import type { Change } from './change';
 import type { Ledger } from './ledger';
 import { refuse } from './refusal';
 import { managerService } from './service';
-import { arrivalOf, revertTerms } from './stays';
+import { isLatestArrival, undoArrival } from './stays';
 
 /** What mending the past does to a cylinder today, for the confirmation. */
 export interface Consequence {
@@ -61,10 +61,10 @@ export const voidEntry = managerService(
     const { entry, ledger } = await findMendable(change, id);
     if (liveEntries(ledger.entries)[0]?.id === id && entry.kind === 'acquire')
       refuse('firstEntry', { tag: ledger.cylinder.tag });
-    const beganStay = arrivalOf(ledger)?.id === id;
+    const wasArrival = isLatestArrival(ledger, id);
     return consequenceOf(ledger, async () => {
       await change.voidEntry(ledger, entry, reason);
-      if (beganStay) await revertTerms(change, ledger);
+      if (wasArrival) await undoArrival(change, ledger, entry);
     });
   },
 );

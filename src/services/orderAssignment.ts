@@ -1,5 +1,6 @@
 import { readEntryRecords } from '../database/entries';
 import type { Day } from '../domain/calendar';
+import { liveEntries } from '../domain/ledger/entries';
 import { NOT_VOIDED, type Entry } from '../domain/records';
 import { MIXED_ID } from '../domain/refrigerants';
 import type { Change } from './change';
@@ -7,11 +8,11 @@ import { equipmentAt, type Workplace } from './orders';
 import { refuse } from './refusal';
 
 /**
- * Finds the order for a corrected line. An order follows its only line, and takes the date and
- * technician that all of its lines have. A line that goes to another site and leaves others behind
- * gets its own order.
+ * Returns the order, site and equipment ids that change in the correction of `entry`. An order takes
+ * the workplace of its only line, and the date and technician that all of its lines share. One line
+ * of several that changes workplace gets a new order.
  */
-export async function rehouse(
+export async function assignOrder(
   change: Change,
   entry: Entry,
   {
@@ -27,7 +28,7 @@ export async function rehouse(
   if (isElsewhere) await requireSameGas(change, entry, { siteId, equipmentId });
 
   const lines = await readEntryRecords(change.db, { serviceOrderId: order.id });
-  const others = lines.filter(line => !line.voided && line.id !== entry.id);
+  const others = liveEntries(lines).filter(line => line.id !== entry.id);
   if (isElsewhere && others.length > 0) {
     const own = change.create('serviceOrders', {
       siteId,
