@@ -19,30 +19,27 @@ export function Pounds({
   ...look
 }: PoundsProps) {
   const figure = signed ? formatWeightChange(lb) : formatWeight(lb);
-  const unitText = (
-    <Text variant={variant === 'hero' ? 'label' : 'badge'} color="muted">
-      {`\u00a0${unit}`}
-    </Text>
-  );
   if (variant !== 'hero') {
     return (
       <Text variant={variant} {...look}>
         {figure}
-        {unitText}
+        <Text variant="badge" color="muted">{`\u00a0${unit}`}</Text>
       </Text>
     );
   }
-  // On a narrow phone the unit drops beneath the figure, which itself never breaks.
+  // Separate Text nodes, so that the unit can wrap below the figure on a narrow screen.
   return (
     <View accessible role="group" aria-label={`${figure} ${unit}`} style={styles.hero}>
       <Text variant="hero" maxFontSizeMultiplier={1.1} {...look}>
         {figure}
       </Text>
-      {unitText}
+      <Text variant="label" color="muted">
+        {unit}
+      </Text>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  hero: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline' },
+  hero: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: 4 },
 });

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { t } from '../i18n';
 import { useAppNavigation } from '../routes';
-import { COLUMN, GUTTER, themedStyles } from '../theme';
+import { COLUMN, GUTTER, MAX_FONT_SCALE, themedStyles } from '../theme';
 import { GlyphButton } from './buttons/GlyphButton';
 import { Footer, SafeFrame } from './SafeFrame';
 import { Text } from './Text';
@@ -39,6 +39,7 @@ export function Screen({ title, action, header, footer, children }: ScreenFrameP
                 variant="title"
                 color="primary"
                 numberOfLines={2}
+                maxFontSizeMultiplier={MAX_FONT_SCALE.compact}
                 style={styles.title}
               >
                 {title}

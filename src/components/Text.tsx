@@ -1,5 +1,5 @@
 import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps } from 'react-native';
-import { COLOR_NAMES, themedStyles, TYPE, type ColorName } from '../theme';
+import { COLOR_NAMES, MAX_FONT_SCALE, themedStyles, TYPE, type ColorName } from '../theme';
 
 export interface TextProps extends NativeTextProps {
   variant?: keyof typeof TYPE;
@@ -19,6 +19,7 @@ export function Text({
   const inks = useInks();
   return (
     <NativeText
+      maxFontSizeMultiplier={MAX_FONT_SCALE.default}
       {...props}
       style={[styles[variant], inks[color], align && styles[align], struck && styles.struck, style]}
     />

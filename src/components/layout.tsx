@@ -1,6 +1,6 @@
 import { Children, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { RADIUS, themedStyles } from '../theme';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { MAX_FONT_SCALE, RADIUS, themedStyles } from '../theme';
 
 type Parent = { children?: ReactNode };
 
@@ -9,13 +9,15 @@ export function Stack({ children, tight }: Parent & { tight?: boolean }) {
   return <View style={tight ? styles.tightStack : styles.stack}>{children}</View>;
 }
 
-/** Its children side by side in equal shares. They stack when a share would be under `least` wide. */
+/** Equal-width columns that stack when narrower than `least`, multiplied by the font scale. */
 export function Split({ children, least = 110 }: Parent & { least?: number }) {
+  const { fontScale } = useWindowDimensions();
+  const flexBasis = least * Math.min(fontScale, MAX_FONT_SCALE.default);
   return (
     <View style={styles.split}>
       {Children.map(
         children,
-        child => child && <View style={[styles.share, { flexBasis: least }]}>{child}</View>,
+        child => child && <View style={[styles.share, { flexBasis }]}>{child}</View>,
       )}
     </View>
   );

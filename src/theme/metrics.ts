@@ -6,6 +6,9 @@ export const CONTROL_HEIGHT = 52;
 /** Nothing that can be pressed is smaller. */
 export const TOUCH_TARGET = 44;
 
+/** Limits on the system font scale, which reaches 3.5 on iOS. `compact` is for fixed-width areas. */
+export const MAX_FONT_SCALE = { default: 2, compact: 1.3 };
+
 /** Centres content on a tablet. */
 export const COLUMN = { width: '100%', maxWidth: 640, alignSelf: 'center' } satisfies ViewStyle;
 
@@ -19,7 +22,7 @@ const face = (fontFamily: string, fontSize: number, lineHeight: number) => ({
   fontSize,
   lineHeight,
 });
-const digits = (fontSize: number, lineHeight: number): TextStyle => ({
+const digits = (fontSize: number, lineHeight: number): TextStyle & { fontSize: number } => ({
   ...face(DISPLAY, fontSize, lineHeight),
   fontVariant: ['tabular-nums'],
 });

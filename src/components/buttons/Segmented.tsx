@@ -49,6 +49,8 @@ export function Segmented<Value extends string>({
 const useStyles = themedStyles(colors => ({
   track: {
     flexDirection: 'row',
+    // At large font scales, segments wrap instead of breaking their labels mid-word.
+    flexWrap: 'wrap',
     padding: 3,
     borderRadius: RADIUS.control,
     backgroundColor: colors.field,
@@ -59,8 +61,14 @@ const useStyles = themedStyles(colors => ({
     justifyContent: 'center',
     minWidth: TOUCH_TARGET,
     minHeight: TOUCH_TARGET,
-    paddingHorizontal: 6,
+    paddingHorizontal: 5,
     borderRadius: RADIUS.control - 2,
+    borderWidth: 1,
+    borderColor: colors.field,
   },
-  checked: { backgroundColor: colors.surface, boxShadow: '0 1px 2px rgba(0, 0, 0, 0.14)' },
+  checked: {
+    borderColor: colors.selectedBorder,
+    backgroundColor: colors.selected,
+    boxShadow: '0 1px 2px rgba(0, 0, 0, 0.14)',
+  },
 }));

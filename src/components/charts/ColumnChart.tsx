@@ -1,5 +1,5 @@
 import { View } from 'react-native';
-import { themedStyles } from '../../theme';
+import { MAX_FONT_SCALE, themedStyles } from '../../theme';
 import { Text } from '../Text';
 
 const TALLEST = 96;
@@ -38,7 +38,7 @@ export function ColumnChart({ columns, color }: { columns: Column[]; color: stri
               value > 0 && { height: (value / most) * TALLEST, backgroundColor: color },
             ]}
           />
-          <Text variant="note" color="muted" maxFontSizeMultiplier={1.3}>
+          <Text variant="note" color="muted" maxFontSizeMultiplier={MAX_FONT_SCALE.compact}>
             {label}
           </Text>
         </View>

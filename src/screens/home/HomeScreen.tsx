@@ -14,6 +14,7 @@ import { t } from '../../i18n';
 import { useAppNavigation } from '../../routes';
 import { useOverviewQuery } from '../../store/home';
 import { useCompanyNameQuery } from '../../store/settings';
+import { MAX_FONT_SCALE } from '../../theme';
 import { OpenOrdersSection } from '../orders/OpenOrdersSection';
 import { ResumeOrder } from '../orderForm/ResumeOrder';
 import { SyncStatusButton } from '../sync/SyncStatusButton';
@@ -40,17 +41,22 @@ const statsOf = ({ stockLb, recoveredLb, cylinders }: Overview) => [
 
 function Masthead() {
   return (
-    <>
-      <View style={styles.names}>
-        <Text role="heading" variant="brand" color="primary">
+    <View style={styles.masthead}>
+      <View style={styles.brandRow}>
+        <Text
+          role="heading"
+          variant="brand"
+          color="primary"
+          maxFontSizeMultiplier={MAX_FONT_SCALE.compact}
+        >
           {t('common.appName')}
         </Text>
-        <Text variant="note" color="muted" numberOfLines={1}>
-          {useCompanyNameQuery().data || t('home.tagline')}
-        </Text>
+        <SyncStatusButton />
       </View>
-      <SyncStatusButton />
-    </>
+      <Text variant="note" color="muted" numberOfLines={1}>
+        {useCompanyNameQuery().data || t('home.tagline')}
+      </Text>
+    </View>
   );
 }
 
@@ -94,4 +100,14 @@ export function HomeScreen() {
   );
 }
 
-const styles = StyleSheet.create({ names: { flex: 1, marginRight: 8 } });
+const styles = StyleSheet.create({
+  masthead: { flex: 1 },
+  brandRow: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: 12,
+    // Offsets the height that the sync button's touch target adds.
+    marginVertical: -4,
+  },
+});

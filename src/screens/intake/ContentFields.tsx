@@ -25,7 +25,10 @@ export function GroupTitle({ title, children }: { title: string; children?: Reac
 export function WeightTitle() {
   return (
     <GroupTitle title={t('intake.groups.weight')}>
-      <UnitsSwitch />
+      {/* As a direct child of a row, Yoga would stretch the switch over the title. */}
+      <View>
+        <UnitsSwitch />
+      </View>
     </GroupTitle>
   );
 }

@@ -111,7 +111,7 @@ function OpenOrderButtons({ orderId }: { orderId: string }) {
 
   return (
     <Split>
-      <Button kind="secondary" icon="check" title={t('orders.close')} onPress={close} />
+      <Button kind="secondary" title={t('orders.close')} onPress={close} />
       <Button
         icon="plus"
         title={t('orders.addLines')}

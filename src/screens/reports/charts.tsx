@@ -7,7 +7,7 @@ import { Text } from '../../components/Text';
 import type { NamedGas } from '../../database/reports/columns';
 import type { Weight } from '../../domain/weight';
 import { useAppNavigation } from '../../routes';
-import { gasColor, TOUCH_TARGET } from '../../theme';
+import { gasColor, MAX_FONT_SCALE, TOUCH_TARGET } from '../../theme';
 import { inkOf } from './figures';
 
 /** What a full bar stands for. Never zero, so that it can be divided by. */
@@ -65,13 +65,13 @@ export function Gauges({ gauges, scale }: { gauges: Gauge[]; scale: number }) {
     <View style={styles.gauges}>
       {gauges.map(({ label, text, amount, color }) => (
         <View key={label} style={styles.gauge}>
-          <Text variant="caption" color="muted" maxFontSizeMultiplier={1.3}>
+          <Text variant="caption" color="muted" maxFontSizeMultiplier={MAX_FONT_SCALE.compact}>
             {label}
           </Text>
           <Text
             variant={amount === null ? 'note' : 'smallFigure'}
             color={inkOf(amount)}
-            maxFontSizeMultiplier={1.3}
+            maxFontSizeMultiplier={MAX_FONT_SCALE.compact}
             style={styles.reading}
           >
             {text}

@@ -1,6 +1,6 @@
 import { ThemeProvider } from '@rneui/themed';
 import { useState, type ReactNode } from 'react';
-import { ScrollView, StatusBar, StyleSheet, View } from 'react-native';
+import { ScrollView, StatusBar, StyleSheet, useWindowDimensions, View } from 'react-native';
 import Svg, { Defs, Path, RadialGradient, Rect, Stop } from 'react-native-svg';
 import { GlyphButton } from '../../components/buttons/GlyphButton';
 import { BlankSlate } from '../../components/lists/BlankSlate';
@@ -15,6 +15,9 @@ import { DARK } from '../../theme/palette';
 
 const CORNERS =
   'M3 48V23A20 20 0 0 1 23 3h25M232 3h25a20 20 0 0 1 20 20v25M277 152v25a20 20 0 0 1-20 20h-25M48 197H23a20 20 0 0 1-20-20v-25';
+
+// In a shorter window, the error state's icon would push its button behind the panel.
+const MIN_WINDOW_HEIGHT_FOR_ICON = 740;
 
 interface CameraPaneProps {
   title: string;
@@ -33,6 +36,7 @@ export function CameraPane({ title, aim, inFront, onSight, onClose, children }: 
   const { Viewfinder, openSettings } = usePlatform().scanner;
   const [camera, setCamera] = useState<CameraState>();
   const [torch, setTorch] = useState(false);
+  const showsIcon = useWindowDimensions().height >= MIN_WINDOW_HEIGHT_FOR_ICON;
   const active = useIsForeground() && inFront;
   const trouble = camera?.status === 'ready' ? undefined : camera?.status;
 
@@ -71,7 +75,7 @@ export function CameraPane({ title, aim, inFront, onSight, onClose, children }: 
           <ScrollView style={styles.middle} contentContainerStyle={styles.centred}>
             {trouble ? (
               <BlankSlate
-                icon="camera-off-outline"
+                icon={showsIcon ? 'camera-off-outline' : undefined}
                 title={t(`scan.${trouble}.title`)}
                 body={t(`scan.${trouble}.body`)}
                 action={

@@ -1,5 +1,5 @@
 import { useState, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { Button } from '../../components/buttons/Button';
 import { Field } from '../../components/forms/Field';
 import { requiredTextRule } from '../../components/forms/fieldRules';
@@ -8,6 +8,8 @@ import { Footer } from '../../components/SafeFrame';
 import { ScrollBody } from '../../components/ScrollBody';
 import { t } from '../../i18n';
 import { COLUMN, RADIUS, themedStyles } from '../../theme';
+
+const MAX_WINDOW_HEIGHT_RATIO = 0.45;
 
 const tagRule = requiredTextRule('tag');
 
@@ -21,6 +23,8 @@ interface TagPanelProps {
 /** The panel under the camera, where a tag can always be typed. */
 export function TagPanel({ onTag, footer, children }: TagPanelProps) {
   const styles = useStyles();
+  // Relative to the window: the parent shrinks with the keyboard, which would clip the input.
+  const maxHeight = useWindowDimensions().height * MAX_WINDOW_HEIGHT_RATIO;
   const [typed, setTyped] = useState('');
   const [error, setError] = useState<string>();
 
@@ -37,7 +41,7 @@ export function TagPanel({ onTag, footer, children }: TagPanelProps) {
   }
 
   return (
-    <View style={styles.panel}>
+    <View style={[styles.panel, { maxHeight }]}>
       <ScrollBody>
         <Field label={t('scan.manual.prompt')} error={error}>
           <View style={styles.line}>
@@ -69,7 +73,7 @@ export function TagPanel({ onTag, footer, children }: TagPanelProps) {
 const useStyles = themedStyles(colors => ({
   panel: {
     ...COLUMN,
-    maxHeight: '45%',
+    flexShrink: 1,
     paddingTop: 16,
     borderTopLeftRadius: RADIUS.sheet,
     borderTopRightRadius: RADIUS.sheet,

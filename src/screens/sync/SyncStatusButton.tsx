@@ -17,5 +17,5 @@ export function SyncStatusButton() {
 }
 
 const styles = StyleSheet.create({
-  target: { flexShrink: 1, justifyContent: 'center', minHeight: TOUCH_TARGET, maxWidth: '55%' },
+  target: { flexShrink: 1, justifyContent: 'center', minHeight: TOUCH_TARGET },
 });
