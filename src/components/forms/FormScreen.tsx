@@ -10,14 +10,16 @@ interface FormScreenProps extends FormFrameProps {
   onDiscard?: () => void;
 }
 
-/** A long form. Every way back asks before typed work is lost. */
+/** A full-screen form. Navigating away from unsaved input requires a confirmation. */
 export function FormScreen({ title, onDiscard, children, ...bar }: FormScreenProps) {
   const navigation = useAppNavigation();
   const confirmDiscard = useConfirmDiscard();
-  const { isDirty, isLeaving, provide } = bar.submission;
+  const { isDirty, isSaving, hasSaved, provide } = bar.submission;
 
-  usePreventRemove(isDirty, ({ data: { action } }) => {
-    if (isLeaving()) return navigation.dispatch(action);
+  usePreventRemove(isDirty || isSaving, ({ data: { action } }) => {
+    if (hasSaved()) return navigation.dispatch(action);
+    // A pending save needs this screen: to show its error, or to be the route that it replaces.
+    if (isSaving) return;
     void confirmDiscard().then(discard => {
       if (!discard) return;
       onDiscard?.();

@@ -12,8 +12,8 @@ export interface Submission {
   submit: () => Promise<void>;
   isSaving: boolean;
   isDirty: boolean;
-  /** True from the press on Save until the save fails, so that leaving after it asks nothing. */
-  isLeaving: () => boolean;
+  /** Returns true once the save has succeeded, without waiting for a render. */
+  hasSaved: () => boolean;
   /** Gives the fields inside their form, and scrolls to the first error when a save fails. */
   provide: (fields: ReactNode) => ReactNode;
   /** The last refusal, until something is changed: for offering the way out. */
@@ -23,16 +23,18 @@ export interface Submission {
 }
 
 /**
- * Validates, then runs `save`, which awaits a mutation's `unwrap()` and then leaves the form. It
- * asks for the technician's name or the PIN when needed, puts a refusal beside its field, and
- * saves once on a double tap.
+ * Validates `form`, then runs `save`, which awaits a mutation's `unwrap()`. Prompts for the
+ * technician's name or the PIN when needed, sets a refusal as its field's error, and ignores
+ * repeated submits. A `FormScreen` blocks navigation during `save`, so it navigates in `onSaved`.
  */
-export function useSubmit<Typed extends FieldValues, Values>(
+export function useSubmit<Typed extends FieldValues, Values, Result>(
   form: Form<Typed, Values>,
-  save: (values: Values) => unknown,
+  save: (values: Values) => Promise<Result>,
+  onSaved?: (values: Values, result: Result) => void,
 ): Submission {
   const attempt = useAttempt();
   const busy = useRef(false);
+  const isSaved = useRef(false);
   const [isSaving, setSaving] = useState(false);
   const [failedSaves, setFailedSaves] = useState(0);
   const [refused, setRefused] = useState<{ refusal: Refusal; problem: string | null } | null>(null);
@@ -64,13 +66,15 @@ export function useSubmit<Typed extends FieldValues, Values>(
     busy.current = true;
     setSaving(true);
     setRefused(null);
-    let saved = false;
     await form.handleSubmit(async values => {
-      const outcome = await attempt(() => save(values));
-      saved = outcome.done;
+      const outcome = await attempt(async () => {
+        const result = await save(values);
+        isSaved.current = true;
+        onSaved?.(values, result);
+      });
       if (outcome.refusal) show(outcome.refusal);
     })();
-    if (saved) return;
+    if (isSaved.current) return;
     busy.current = false;
     setSaving(false);
     setFailedSaves(count => count + 1);
@@ -80,7 +84,7 @@ export function useSubmit<Typed extends FieldValues, Values>(
     submit,
     isSaving,
     isDirty: form.formState.isDirty,
-    isLeaving: () => busy.current,
+    hasSaved: () => isSaved.current,
     provide: fields => (
       <FormProvider {...form}>
         <FailedSavesContext value={failedSaves}>{fields}</FailedSavesContext>

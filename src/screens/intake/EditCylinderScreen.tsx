@@ -42,12 +42,17 @@ function EditForm({ cylinder }: { cylinder: EditableCylinder }) {
     place: placeText(edited),
   };
   const form = useZodForm(schema, start);
-  const submission = useSubmit(form, async values => {
-    const { grossLb, ...changes } = changedValues(schema.safeParse(start).data ?? edited, values);
-    await editCylinder({ ...changes, grossLb: grossLb ?? undefined, id: edited.id }).unwrap();
-    showToast('done', t('common.saved', { name: values.tag }));
-    navigation.goBack();
-  });
+  const submission = useSubmit(
+    form,
+    async values => {
+      const { grossLb, ...changes } = changedValues(schema.safeParse(start).data ?? edited, values);
+      await editCylinder({ ...changes, grossLb: grossLb ?? undefined, id: edited.id }).unwrap();
+    },
+    ({ tag }) => {
+      showToast('done', t('common.saved', { name: tag }));
+      navigation.goBack();
+    },
+  );
   return (
     <FormScreen
       title={t('intake.edit.title')}

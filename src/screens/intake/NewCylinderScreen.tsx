@@ -18,11 +18,14 @@ export function NewCylinderScreen({ route }: ScreenProps<'NewCylinder'>) {
     supplierId: '',
     place: placeText(),
   });
-  const submission = useSubmit(form, async values => {
-    const { id, tag } = await tagCylinder(values).unwrap();
-    showToast('done', t('common.saved', { name: tag }));
-    navigation.replace('Cylinder', { cylinderId: id });
-  });
+  const submission = useSubmit(
+    form,
+    values => tagCylinder(values).unwrap(),
+    (_values, { id, tag }) => {
+      showToast('done', t('common.saved', { name: tag }));
+      navigation.replace('Cylinder', { cylinderId: id });
+    },
+  );
   return (
     <FormScreen
       title={t('intake.new.title')}

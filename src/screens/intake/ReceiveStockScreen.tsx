@@ -35,16 +35,18 @@ export function ReceiveStockScreen({ route }: ScreenProps<'ReceiveStock'>) {
     deliveryRules(today),
     deliveryText(today, route.params?.supplierId ?? '', BLANK_LINE),
   );
-  const submission = useSubmit(form, async delivery => {
-    const { supplierId, date, reference, lines } = delivery;
-    await receiveStock(delivery).unwrap();
-    navigation.replace('Purchase', { supplierId, date, reference, isOpening: false });
-    const unmarked = lines.flatMap(line =>
-      'cylinderId' in line || !isGeneratedTag(line.tag) ? [] : line,
-    );
-    if (unmarked.length > 0) void openSheet(TagsToWriteSheet, { lines: unmarked });
-    else showToast('done', t('intake.delivery.done', { count: lines.length }));
-  });
+  const submission = useSubmit(
+    form,
+    delivery => receiveStock(delivery).unwrap(),
+    ({ supplierId, date, reference, lines }) => {
+      navigation.replace('Purchase', { supplierId, date, reference, isOpening: false });
+      const unmarked = lines.flatMap(line =>
+        'cylinderId' in line || !isGeneratedTag(line.tag) ? [] : line,
+      );
+      if (unmarked.length > 0) void openSheet(TagsToWriteSheet, { lines: unmarked });
+      else showToast('done', t('intake.delivery.done', { count: lines.length }));
+    },
+  );
   return (
     <FormScreen
       title={t('intake.delivery.title')}

@@ -44,12 +44,15 @@ export function useOrderSave(form: OrderForm, text: OrderText) {
   const onlyCloses =
     !!continued && !isNoLongerOpen && !text.keepOpen && text.lines.every(line => !line.cylinderId);
 
-  const submission = useSubmit(form, async order => {
-    await finish({ ...order, orderId: isNoLongerOpen ? null : order.orderId }).unwrap();
-    const done = onlyCloses ? 'closed' : order.keepOpen ? 'savedOpen' : 'saved';
-    showToast('done', t(`orderForm.${done}`));
-    returnToSite(order.siteId);
-  });
+  const submission = useSubmit(
+    form,
+    order => finish({ ...order, orderId: isNoLongerOpen ? null : order.orderId }).unwrap(),
+    order => {
+      const done = onlyCloses ? 'closed' : order.keepOpen ? 'savedOpen' : 'saved';
+      showToast('done', t(`orderForm.${done}`));
+      returnToSite(order.siteId);
+    },
+  );
 
   const refusedLine = lineRefusedBy(submission.refusal);
   // A line shows its own refusal, with the ways out.
