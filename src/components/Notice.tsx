@@ -1,9 +1,12 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { RADIUS, TONES, type Tone } from '../theme';
+import { RADIUS, themedStyles, TONES, type Tone } from '../theme';
+import { TextButton, type TextButtonProps } from './buttons/TextButton';
 import { useGrounds } from './grounds';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
+
+const ACTION_GAP = 8;
 
 const ICONS: Record<Tone, IconName> = {
   info: 'information-outline',
@@ -13,7 +16,7 @@ const ICONS: Record<Tone, IconName> = {
   danger: 'alert-octagon-outline',
 };
 
-/** A sentence that needs reading. Its children are the ways out, as text buttons. */
+/** An inline message. `children` are its `NoticeAction` buttons. */
 export function Notice({
   text,
   tone = 'info',
@@ -37,10 +40,14 @@ export function Notice({
         >
           {text}
         </Text>
-        <View style={styles.ways}>{children}</View>
+        <View style={styles.actions}>{children}</View>
       </View>
     </View>
   );
+}
+
+export function NoticeAction(props: TextButtonProps) {
+  return <TextButton {...props} style={useActionStyles().action} />;
 }
 
 /** What a form's figures come to, as they are typed: "3.50 lb charged", "21.50 lb will be left". */
@@ -78,8 +85,7 @@ const styles = StyleSheet.create({
   },
   notice: { gap: 10 },
   body: { flex: 1 },
-  // The buttons' touch areas take the place of the band's padding below them.
-  ways: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 20, minHeight: 12, marginBottom: -12 },
+  actions: { flexDirection: 'row', flexWrap: 'wrap', columnGap: ACTION_GAP },
   result: {
     flexWrap: 'wrap',
     alignItems: 'center',
@@ -87,3 +93,16 @@ const styles = StyleSheet.create({
     columnGap: 12,
   },
 });
+
+const useActionStyles = themedStyles(colors => ({
+  action: {
+    flexGrow: 1,
+    justifyContent: 'center',
+    // A margin instead of `rowGap`, so that a notice without actions gains no height.
+    marginTop: ACTION_GAP,
+    paddingHorizontal: 12,
+    paddingVertical: 4,
+    borderRadius: RADIUS.control,
+    backgroundColor: colors.surface,
+  },
+}));

@@ -17,6 +17,9 @@ export const locationName = (location: {
   locationLabel: string | null;
 }) => location.locationLabel ?? t(`journal.location.${location.locationType}`);
 
+/** `siteName` is blank while a site's entries have synced but its own row has not. */
+export const formatSiteName = (siteName: string | null) => siteName || t('journal.location.site');
+
 /** "21 lb 8 oz". */
 export const poundsAndOunces = (weight: Weight) =>
   t('common.poundsAndOunces', splitPoundsOunces(weight));

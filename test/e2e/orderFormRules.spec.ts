@@ -248,7 +248,8 @@ test('recovering into an expired cylinder needs a confirmation', async ({ phone 
   await startDemoOrder(phone, 'Recovery', { ...R22_SPLIT, tag: 'RC-0207', amount: '2.22' });
   await expect(phone.page.getByRole('alert')).toContainText('The DOT test on RC-0207 expired');
   await phone.press('Save order');
-  await expect(phone.text('Confirm that it was filled anyway.')).toBeVisible();
+  await expect(phone.text('Turn this on to save')).toBeVisible();
+  await expect(phone.text('The DOT test on RC-0207 expired')).toHaveCount(1);
   await phone.inspect('order-dot-expired');
 
   await phone.toggle('It was filled anyway');

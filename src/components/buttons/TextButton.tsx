@@ -1,5 +1,5 @@
-import { StyleSheet } from 'react-native';
-import { TOUCH_TARGET, type ColorName } from '../../theme';
+import { StyleSheet, type ViewStyle } from 'react-native';
+import { TOUCH_TARGET } from '../../theme';
 import { Icon, type IconName } from '../Icon';
 import { Text } from '../Text';
 import { Touchable, type PressProps } from './Touchable';
@@ -7,13 +7,13 @@ import { Touchable, type PressProps } from './Touchable';
 export interface TextButtonProps extends PressProps {
   title: string;
   icon?: IconName;
-  color?: ColorName;
+  style?: ViewStyle;
 }
 
-export function TextButton({ title, icon, color = 'primary', ...press }: TextButtonProps) {
-  const ink = press.unavailable ? 'muted' : color;
+export function TextButton({ title, icon, style, ...press }: TextButtonProps) {
+  const ink = press.unavailable ? 'muted' : 'primary';
   return (
-    <Touchable {...press} aria-label={title} style={styles.button}>
+    <Touchable {...press} aria-label={title} style={[styles.button, style]}>
       {icon && <Icon name={icon} size={18} color={ink} />}
       <Text variant="noteStrong" color={ink} style={styles.title}>
         {title}

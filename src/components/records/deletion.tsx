@@ -8,10 +8,9 @@ import {
   useRestoreRecordMutation,
 } from '../../store/deletion';
 import { Button } from '../buttons/Button';
-import { TextButton } from '../buttons/TextButton';
 import { asRefusal, useAction, useAskManager } from '../gates/useAttempt';
 import { Split } from '../layout';
-import { Notice } from '../Notice';
+import { Notice, NoticeAction } from '../Notice';
 import { ScrollBody } from '../ScrollBody';
 import { Sheet } from '../sheets/Sheet';
 import { useOpenSheet, type SheetProps } from '../sheets/SheetHost';
@@ -58,7 +57,7 @@ function DeleteSheet({ table, id, name, close }: Named & SheetProps<never>) {
         {refusal ? (
           <Notice tone="danger" text={refusalMessage(refusal)}>
             {!!orderId && (
-              <TextButton title={t('pickers.deletion.openOrder')} onPress={openOrder} />
+              <NoticeAction title={t('pickers.deletion.openOrder')} onPress={openOrder} />
             )}
           </Notice>
         ) : (
@@ -102,7 +101,7 @@ export function DeletedNotice(record: Named) {
   const restore = useRestore();
   return (
     <Notice tone="warning" text={t('pickers.deletion.banner', { name: record.name })}>
-      <TextButton icon="restore" title={t('common.restore')} onPress={() => restore(record)} />
+      <NoticeAction icon="restore" title={t('common.restore')} onPress={() => restore(record)} />
     </Notice>
   );
 }

@@ -4,7 +4,7 @@ import { HEADING_SIGNS } from '../../domain/ledger/types';
 import type { LocationType } from '../../domain/records';
 import { formatWeight, type Weight } from '../../domain/weight';
 import { t } from '../../i18n';
-import { locationName } from '../../i18n/words';
+import { formatSiteName, locationName } from '../../i18n/words';
 import type { IconName } from '../Icon';
 
 type ShownAction = Action | 'putBack';
@@ -56,7 +56,7 @@ export function entryTitle(entry: EntryView, seenFrom: 'cylinder' | 'site'): str
   }
   const { locationType, locationLabel } = entry;
   return t(`journal.entry.${action}`, {
-    site: entry.siteName ?? t('journal.location.site'),
+    site: formatSiteName(entry.siteName),
     place: locationType ? locationName({ locationType, locationLabel }) : '',
     gas: entry.refrigerantCode,
   });

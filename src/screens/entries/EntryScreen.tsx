@@ -1,9 +1,8 @@
 import { Button } from '../../components/buttons/Button';
-import { TextButton } from '../../components/buttons/TextButton';
 import { useAskManager } from '../../components/gates/useAttempt';
 import { Split } from '../../components/layout';
 import { Loaded } from '../../components/lists/Loaded';
-import { Notice } from '../../components/Notice';
+import { Notice, NoticeAction } from '../../components/Notice';
 import { CylinderRow } from '../../components/records/CylinderRow';
 import { shownActionOf } from '../../components/records/entryWords';
 import { Screen } from '../../components/Screen';
@@ -26,7 +25,7 @@ function Mendings({ entry }: { entry: EntryDetail }) {
   const navigation = useAppNavigation();
   const { original, replacementId } = entry;
   const link = (words: 'seeOriginal' | 'seeReplacement', entryId: string) => (
-    <TextButton
+    <NoticeAction
       title={t(`entries.mended.${words}`)}
       onPress={() => navigation.setParams({ entryId })}
     />

@@ -1,7 +1,6 @@
 import { StackActions } from '@react-navigation/native';
 import { useFormState } from 'react-hook-form';
-import { TextButton } from '../../components/buttons/TextButton';
-import { LiveResult, Notice } from '../../components/Notice';
+import { LiveResult, Notice, NoticeAction } from '../../components/Notice';
 import { useConfirmDiscard } from '../../components/sheets/ConfirmSheet';
 import type { CylinderState } from '../../domain/ledger/types';
 import { formatWeightChange } from '../../domain/weight';
@@ -62,7 +61,7 @@ export function Obstacle({ refusal, onLeave }: { refusal: Refusal; onLeave: () =
   return (
     <Notice tone="warning" text={refusalMessage(refusal)}>
       {refusal.code.startsWith('upsets_') && (
-        <TextButton title={t('entries.consequence.openObstacle')} onPress={openEntry} />
+        <NoticeAction title={t('entries.consequence.openObstacle')} onPress={openEntry} />
       )}
     </Notice>
   );

@@ -1,12 +1,11 @@
 import { useFormContext } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 import { GlyphButton } from '../../components/buttons/GlyphButton';
-import { TextButton } from '../../components/buttons/TextButton';
 import { useRevealOnFailedSave } from '../../components/forms/Field';
 import { SwitchField } from '../../components/forms/SwitchField';
 import { Icon } from '../../components/Icon';
 import { Row } from '../../components/lists/Row';
-import { Notice } from '../../components/Notice';
+import { Notice, NoticeAction } from '../../components/Notice';
 import { CylinderPicture } from '../../components/records/CylinderRow';
 import { Text } from '../../components/Text';
 import { isOnHand } from '../../domain/fill';
@@ -58,7 +57,7 @@ function OtherGasWays({ text, outlook, cylinder, edit, onPick }: LineCylinderPro
   return (
     <>
       {isEmpty && (
-        <TextButton
+        <NoticeAction
           title={t('orderForm.way.switchGas', {
             tag: cylinder.tag,
             gas: String(refusal.values.gas),
@@ -66,7 +65,7 @@ function OtherGasWays({ text, outlook, cylinder, edit, onPick }: LineCylinderPro
           onPress={() => edit({ switchGas: true })}
         />
       )}
-      {!text.asMixed && <TextButton title={t('orderForm.way.asMixed')} onPress={logAsMixed} />}
+      {!text.asMixed && <NoticeAction title={t('orderForm.way.asMixed')} onPress={logAsMixed} />}
     </>
   );
 }
@@ -81,7 +80,7 @@ export function LineCylinder(props: LineCylinderProps) {
   const state = outlook.book ?? cylinder;
   const isRecovery = text.kind === 'recover';
   const undo = (edits: Parameters<typeof edit>[0]) => (
-    <TextButton title={t('orderForm.way.undo')} onPress={() => edit(edits)} />
+    <NoticeAction title={t('orderForm.way.undo')} onPress={() => edit(edits)} />
   );
 
   return (
@@ -119,7 +118,7 @@ export function LineCylinder(props: LineCylinderProps) {
       {isUnfit && refusal && (
         <Notice tone="danger" text={refusalMessage(refusal)}>
           <OtherGasWays {...props} />
-          <TextButton title={t('orderForm.way.another')} onPress={onPick} />
+          <NoticeAction title={t('orderForm.way.another')} onPress={onPick} />
         </Notice>
       )}
       {!isUnfit && !isRecovery && type === 'recovery' && (
@@ -133,6 +132,7 @@ export function LineCylinder(props: LineCylinderProps) {
             name={`lines.${index}.confirmExpired`}
             label={t('orderForm.notice.confirmExpired')}
             hint={t('orderForm.notice.confirmExpiredHint')}
+            errorText={t('orderForm.notice.confirmExpiredError')}
           />
         </>
       )}

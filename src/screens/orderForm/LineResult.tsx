@@ -1,7 +1,6 @@
 import { useEffect, useState } from 'react';
-import { TextButton } from '../../components/buttons/TextButton';
 import { figureText } from '../../components/forms/fieldRules';
-import { LiveResult, Notice } from '../../components/Notice';
+import { LiveResult, Notice, NoticeAction } from '../../components/Notice';
 import { formatTime } from '../../domain/calendar';
 import { t } from '../../i18n';
 import { refusalMessage } from '../../i18n/words';
@@ -32,7 +31,7 @@ function WaysOut(props: LineProps & { refusal: Refusal }) {
   if (code === 'belowZero') return <OverchargeWays {...props} />;
   if (code !== 'swapped_charge' && code !== 'swapped_recover') return null;
   const swapped = { before: text.after, after: text.before, beforeSource: 'typed' } as const;
-  return <TextButton title={t('orderForm.way.swap')} onPress={() => edit(swapped)} />;
+  return <NoticeAction title={t('orderForm.way.swap')} onPress={() => edit(swapped)} />;
 }
 
 type Result = NonNullable<LineOutlook['result']>;
@@ -65,7 +64,7 @@ function Gaps({ result, text, outlook: { book }, edit }: LineProps & { result: R
             lb: Math.abs(unaccountedLb),
           })}
         >
-          <TextButton
+          <NoticeAction
             title={t('orderForm.way.useBook', { grossLb: book.grossLb })}
             onPress={() => edit({ beforeSource: 'book' })}
           />
@@ -75,7 +74,7 @@ function Gaps({ result, text, outlook: { book }, edit }: LineProps & { result: R
         <Notice
           text={t('orderForm.notice.gap', { lb, date: gap.date, time: formatTime(gap.time) })}
         >
-          <TextButton
+          <NoticeAction
             title={t('orderForm.way.beforeWeighing')}
             onPress={() => edit({ ...sameAmount, beforeEntryId: gap.entryId })}
           />
@@ -118,7 +117,7 @@ export function LineResult({ isRefused, ...line }: LineProps & { isRefused: bool
       {outcome()}
       {text.beforeEntryId !== null && (
         <Notice tone="success" text={t('orderForm.notice.beforeWeighing')}>
-          <TextButton
+          <NoticeAction
             title={t('orderForm.way.undo')}
             onPress={() => edit({ beforeEntryId: null })}
           />

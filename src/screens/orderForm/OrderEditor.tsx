@@ -2,12 +2,11 @@ import { skipToken } from '@reduxjs/toolkit/query/react';
 import { useEffect, useRef } from 'react';
 import { useFieldArray, useWatch } from 'react-hook-form';
 import { Button } from '../../components/buttons/Button';
-import { TextButton } from '../../components/buttons/TextButton';
 import { FormScreen } from '../../components/forms/FormScreen';
 import { SwitchField } from '../../components/forms/SwitchField';
 import { useZodForm } from '../../components/forms/useZodForm';
 import { Card } from '../../components/layout';
-import { Notice } from '../../components/Notice';
+import { Notice, NoticeAction } from '../../components/Notice';
 import { t } from '../../i18n';
 import type { OrderText } from '../../services/orderDraft';
 import { useDiscardOrderDraftMutation, useKeepOrderDraftMutation } from '../../store/orderForm';
@@ -59,7 +58,7 @@ export function OrderEditor({ initialValues }: { initialValues: OrderText }) {
       <OrderHeader text={text} equipment={equipment} workplace={workplace} />
       {retry && (
         <Notice tone="danger" text={t('orderForm.notChecked')}>
-          <TextButton title={t('common.retry')} onPress={retry} />
+          <NoticeAction title={t('common.retry')} onPress={retry} />
         </Notice>
       )}
       {lines.map(line => (

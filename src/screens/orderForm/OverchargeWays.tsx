@@ -1,5 +1,5 @@
-import { TextButton } from '../../components/buttons/TextButton';
 import { figureText } from '../../components/forms/fieldRules';
+import { NoticeAction } from '../../components/Notice';
 import { useConfirm } from '../../components/sheets/ConfirmSheet';
 import { useOpenSheet } from '../../components/sheets/SheetHost';
 import { t } from '../../i18n';
@@ -41,12 +41,12 @@ export function OverchargeWays({
   return (
     <>
       {remainingLb > 0 && (
-        <TextButton
+        <NoticeAction
           title={t('orderForm.way.useRemaining', { lb: remainingLb })}
           onPress={() => edit(emptied)}
         />
       )}
-      <TextButton title={t('orderForm.way.weigh')} onPress={weigh} />
+      <NoticeAction title={t('orderForm.way.weigh')} onPress={weigh} />
     </>
   );
 }

@@ -4,7 +4,7 @@ import { Row } from '../../components/lists/Row';
 import type { OrderView } from '../../database/orders';
 import type { OrderStatus } from '../../domain/records';
 import { t } from '../../i18n';
-import { dayName, dotted, stacked } from '../../i18n/words';
+import { dayName, dotted, formatSiteName, stacked } from '../../i18n/words';
 import { useAppNavigation } from '../../routes';
 import { useToday } from '../../store/phone';
 import type { Tone } from '../../theme';
@@ -28,7 +28,8 @@ interface OrderRowProps {
 
 export function OrderRow({ order, seenFrom }: OrderRowProps) {
   const navigation = useAppNavigation();
-  const { status, siteName, equipmentName, technician, lineCount: count } = order;
+  const { status, equipmentName, technician, lineCount: count } = order;
+  const siteName = formatSiteName(order.siteName);
   const day = dayName(order.date, useToday());
   const lines = count === 0 ? t('orders.noLines') : t('journal.lines', { count });
   const row = {

@@ -1,8 +1,7 @@
 import { View } from 'react-native';
 import { Badge } from '../../components/Badge';
-import { TextButton } from '../../components/buttons/TextButton';
 import { Row } from '../../components/lists/Row';
-import { Notice } from '../../components/Notice';
+import { Notice, NoticeAction } from '../../components/Notice';
 import { Pounds } from '../../components/Pounds';
 import { StatStrip } from '../../components/StatStrip';
 import { Text } from '../../components/Text';
@@ -10,7 +9,7 @@ import type { ComplianceReport, Recovery, Shipment } from '../../database/report
 import { formatDayInYear } from '../../domain/calendar';
 import { formatWeight } from '../../domain/weight';
 import { t } from '../../i18n';
-import { dotted, stacked } from '../../i18n/words';
+import { dotted, formatSiteName, stacked } from '../../i18n/words';
 import { useAppNavigation } from '../../routes';
 import { useReportPeriod } from '../../store/reportMonth';
 import { useComplianceReportQuery } from '../../store/reports';
@@ -73,7 +72,7 @@ function Letterhead({ companyName }: Pick<ComplianceReport, 'companyName'>) {
   if (!companyName) {
     return (
       <Notice text={t('reports.compliance.noCompany')}>
-        <TextButton
+        <NoticeAction
           title={t('reports.compliance.addCompany')}
           onPress={() => navigation.navigate('Settings')}
         />
@@ -92,7 +91,7 @@ function RecoveryRow(recovery: Recovery) {
   const navigation = useAppNavigation();
   return (
     <Row
-      title={recovery.siteName}
+      title={formatSiteName(recovery.siteName)}
       badges={recovery.disposal && <Badge label={t('journal.disposal')} />}
       detail={stacked(
         dotted(formatDayInYear(recovery.date), recovery.refrigerantCode, recovery.address),

@@ -6,7 +6,7 @@ import type { EquipmentLeak, LeakReport, SiteLeak } from '../../database/reports
 import { leakShare } from '../../domain/leaks';
 import { formatWeight } from '../../domain/weight';
 import { t } from '../../i18n';
-import { dotted } from '../../i18n/words';
+import { dotted, formatSiteName } from '../../i18n/words';
 import { useAppNavigation } from '../../routes';
 import { useReportPeriod } from '../../store/reportMonth';
 import { useLeakReportQuery } from '../../store/reports';
@@ -65,7 +65,7 @@ function SiteLeakRow({ leak, scale }: { leak: SiteLeak; scale: number }) {
   const colors = useColors();
   return (
     <Row
-      title={leak.siteName}
+      title={formatSiteName(leak.siteName)}
       detail={dotted(leak.address, t('reports.leaks.charges', { count: leak.charges }))}
       trailing={<Pounds lb={leak.leakedLb} />}
       onPress={() => navigation.navigate('Site', { siteId: leak.siteId })}

@@ -1,8 +1,7 @@
 import { View } from 'react-native';
-import { TextButton } from '../../components/buttons/TextButton';
 import { Card } from '../../components/layout';
 import { Row } from '../../components/lists/Row';
-import { Notice } from '../../components/Notice';
+import { Notice, NoticeAction } from '../../components/Notice';
 import { StatStrip } from '../../components/StatStrip';
 import { Text } from '../../components/Text';
 import type { GasRevenue, RevenueReport } from '../../database/reports/revenue';
@@ -97,9 +96,8 @@ function MissingPrices({ gases }: { gases: GasRevenue[] }) {
   return (
     <Notice tone="warning" text={t('reports.revenue.unpriced')}>
       {gases.map(({ refrigerantId, refrigerantCode }) => (
-        <TextButton
+        <NoticeAction
           key={refrigerantId}
-          color="warning"
           title={t('reports.revenue.setPrice', { gas: refrigerantCode })}
           onPress={() => navigation.navigate('Refrigerant', { refrigerantId })}
         />

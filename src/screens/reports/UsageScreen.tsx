@@ -3,7 +3,7 @@ import { StatStrip } from '../../components/StatStrip';
 import type { SiteUsage, UsageReport } from '../../database/reports/siteUsage';
 import { formatWeight, type Weight } from '../../domain/weight';
 import { t } from '../../i18n';
-import { dotted } from '../../i18n/words';
+import { dotted, formatSiteName } from '../../i18n/words';
 import { useAppNavigation } from '../../routes';
 import { useReportPeriod } from '../../store/reportMonth';
 import { useUsageReportQuery } from '../../store/reports';
@@ -59,7 +59,7 @@ function SiteUsageRow({ site, scale }: { site: SiteUsage; scale: number }) {
   const { siteId, putBackLb } = site;
   return (
     <Row
-      title={site.siteName}
+      title={formatSiteName(site.siteName)}
       detail={dotted(site.address, putBackLb > 0 && t('reports.usage.putBack', { putBackLb }))}
       onPress={() => navigation.navigate('Site', { siteId })}
     >

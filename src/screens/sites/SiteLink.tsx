@@ -1,6 +1,7 @@
 import { IconDisc } from '../../components/Icon';
 import { Row } from '../../components/lists/Row';
 import type { Site } from '../../domain/records';
+import { formatSiteName } from '../../i18n/words';
 import { useAppNavigation } from '../../routes';
 
 export function SiteLink({ id, name, address }: Pick<Site, 'id' | 'name' | 'address'>) {
@@ -8,7 +9,7 @@ export function SiteLink({ id, name, address }: Pick<Site, 'id' | 'name' | 'addr
   return (
     <Row
       leading={<IconDisc name="office-building-outline" />}
-      title={name}
+      title={formatSiteName(name)}
       detail={address}
       onPress={() => navigation.navigate('Site', { siteId: id })}
     />

@@ -1,7 +1,6 @@
-import { Fragment, type ReactElement } from 'react';
-import { Loaded } from '../../components/lists/Loaded';
+import type { ReactElement } from 'react';
+import { FirstRows } from '../../components/lists/FirstRows';
 import { itemsOf, type PagedQuery } from '../../components/lists/PagedList';
-import { Rows } from '../../components/lists/Row';
 import { Section } from '../../components/Section';
 import type { OutstandingFilter } from '../../database/suppliers';
 import { t } from '../../i18n';
@@ -12,7 +11,7 @@ import { OutstandingRow, PurchaseRow } from './rows';
 
 const FIRST_ROWS = 4;
 
-interface FirstRowsProps<Item> {
+interface PagedSectionProps<Item> {
   title: string;
   empty: string;
   query: PagedQuery<Item>;
@@ -20,7 +19,7 @@ interface FirstRowsProps<Item> {
   onViewAll: () => void;
 }
 
-function FirstRows<Item extends { id: string }>(props: FirstRowsProps<Item>) {
+function PagedSection<Item>(props: PagedSectionProps<Item>) {
   const { title, empty, query, renderRow, onViewAll } = props;
   const items = itemsOf(query);
   return (
@@ -28,15 +27,7 @@ function FirstRows<Item extends { id: string }>(props: FirstRowsProps<Item>) {
       title={title}
       action={items.length > FIRST_ROWS && { title: t('common.viewAll'), onPress: onViewAll }}
     >
-      <Loaded inline query={query}>
-        {() => (
-          <Rows empty={empty}>
-            {items.slice(0, FIRST_ROWS).map(item => (
-              <Fragment key={item.id}>{renderRow(item)}</Fragment>
-            ))}
-          </Rows>
-        )}
-      </Loaded>
+      <FirstRows query={query} most={FIRST_ROWS} renderRow={renderRow} empty={empty} />
     </Section>
   );
 }
@@ -46,11 +37,11 @@ export function OutstandingSection({ supplierId, ownership }: OutstandingFilter)
   const query = useOutstandingInfiniteQuery({ supplierId, ownership });
   if (ownership === 'owned' && itemsOf(query).length === 0) return null;
   return (
-    <FirstRows
+    <PagedSection
       title={t(`suppliers.${ownership}.title`)}
       empty={t(`suppliers.${ownership}.none.body`)}
       query={query}
-      renderRow={cylinder => <OutstandingRow cylinder={cylinder} />}
+      renderRow={cylinder => <OutstandingRow key={cylinder.id} cylinder={cylinder} />}
       onViewAll={() => navigation.navigate('Outstanding', { supplierId, ownership })}
     />
   );
@@ -59,11 +50,11 @@ export function OutstandingSection({ supplierId, ownership }: OutstandingFilter)
 export function PurchasesSection({ supplierId }: { supplierId: string }) {
   const navigation = useAppNavigation();
   return (
-    <FirstRows
+    <PagedSection
       title={t('suppliers.purchases.title')}
       empty={t('suppliers.purchases.none.body')}
       query={usePurchasesInfiniteQuery(supplierId)}
-      renderRow={purchase => <PurchaseRow purchase={purchase} />}
+      renderRow={purchase => <PurchaseRow key={purchase.id} purchase={purchase} />}
       onViewAll={() => navigation.navigate('Purchases', { supplierId })}
     />
   );

@@ -1,6 +1,5 @@
-import { TextButton } from '../../../components/buttons/TextButton';
 import { useAskManager } from '../../../components/gates/useAttempt';
-import { Notice } from '../../../components/Notice';
+import { Notice, NoticeAction } from '../../../components/Notice';
 import type { CylinderView } from '../../../database/cylinders';
 import { alertsOf, type AlertKind } from '../../../domain/alerts';
 import { t } from '../../../i18n';
@@ -38,7 +37,7 @@ export function CylinderAlerts({ cylinder }: { cylinder: CylinderView }) {
         tone={alert.severity}
         text={t(`cylinders.detail.alerts.${sentence}`, values)}
       >
-        <TextButton
+        <NoticeAction
           title={t(`cylinders.detail.alerts.${way}`)}
           onPress={way === 'weigh' || way === 'return' ? offer(way).onPress : edit}
         />

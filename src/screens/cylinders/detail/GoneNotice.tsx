@@ -1,6 +1,5 @@
-import { TextButton } from '../../../components/buttons/TextButton';
 import { itemsOf } from '../../../components/lists/PagedList';
-import { Notice } from '../../../components/Notice';
+import { Notice, NoticeAction } from '../../../components/Notice';
 import type { CylinderView } from '../../../database/cylinders';
 import { actionOf } from '../../../domain/ledger/entries';
 import { t } from '../../../i18n';
@@ -25,7 +24,7 @@ export function GoneNotice({ cylinder }: { cylinder: CylinderView }) {
     <Notice
       text={t(`cylinders.detail.gone.${status}`, { date, reason, place: locationName(cylinder) })}
     >
-      <TextButton
+      <NoticeAction
         title={t('cylinders.detail.gone.entry')}
         onPress={() => navigation.navigate('Entry', { entryId })}
       />

@@ -1,7 +1,7 @@
 import { IconDisc } from '../../../components/Icon';
-import { Loaded } from '../../../components/lists/Loaded';
+import { FirstRows } from '../../../components/lists/FirstRows';
 import { itemsOf, PagedList } from '../../../components/lists/PagedList';
-import { Row, Rows } from '../../../components/lists/Row';
+import { Row } from '../../../components/lists/Row';
 import { Pounds } from '../../../components/Pounds';
 import { Section } from '../../../components/Section';
 import { Sheet } from '../../../components/sheets/Sheet';
@@ -9,7 +9,7 @@ import { useOpenSheet, type SheetProps } from '../../../components/sheets/SheetH
 import { Text } from '../../../components/Text';
 import type { CylinderUsage } from '../../../database/cylinderUsage';
 import { t } from '../../../i18n';
-import { dayName, dotted } from '../../../i18n/words';
+import { dayName, dotted, formatSiteName } from '../../../i18n/words';
 import { useAppNavigation } from '../../../routes';
 import { useCylinderUsageInfiniteQuery } from '../../../store/cylinders';
 import { useToday } from '../../../store/phone';
@@ -24,7 +24,7 @@ function UsageRow({ usage, onOpen }: { usage: CylinderUsage; onOpen: (siteId: st
   return (
     <Row
       leading={<IconDisc name="office-building-outline" />}
-      title={usage.name ?? t('journal.location.site')}
+      title={formatSiteName(usage.name)}
       detail={dotted(
         dayName(usage.lastDate, useToday()),
         ...others.map(figure =>
@@ -65,22 +65,19 @@ export function UsageBySite({ cylinderId }: { cylinderId: string }) {
   const openSheet = useOpenSheet();
   const query = useCylinderUsageInfiniteQuery(cylinderId);
   const sites = itemsOf(query);
-  const open = (siteId?: string) => siteId && navigation.navigate('Site', { siteId });
+  const openSite = (siteId?: string) => siteId && navigation.navigate('Site', { siteId });
   const viewAll = {
     title: t('common.viewAll'),
-    onPress: async () => open(await openSheet(AllUsageSheet, { cylinderId })),
+    onPress: async () => openSite(await openSheet(AllUsageSheet, { cylinderId })),
   };
   return (
     <Section title={TITLE} action={sites.length > SHOWN && viewAll}>
-      <Loaded inline query={query}>
-        {() => (
-          <Rows empty={NONE}>
-            {sites.slice(0, SHOWN).map(usage => (
-              <UsageRow key={usage.id} usage={usage} onOpen={open} />
-            ))}
-          </Rows>
-        )}
-      </Loaded>
+      <FirstRows
+        query={query}
+        most={SHOWN}
+        renderRow={usage => <UsageRow key={usage.id} usage={usage} onOpen={openSite} />}
+        empty={NONE}
+      />
     </Section>
   );
 }
