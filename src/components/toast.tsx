@@ -15,6 +15,8 @@ export function showToast(type: 'done' | 'why', text: string): void {
   AccessibilityInfo.announceForAccessibility(text);
 }
 
+export const hideToast = () => Toast.hide();
+
 function Message({ icon, text }: { icon: IconName; text?: string }) {
   const styles = useStyles();
   return (

@@ -1,7 +1,7 @@
 import { DefaultTheme } from '@react-navigation/native';
 import { useEffect, useMemo } from 'react';
-import { Appearance as NativeAppearance } from 'react-native';
-import { ToastHost } from '../components/toast';
+import { Appearance as NativeAppearance, StyleSheet, View } from 'react-native';
+import { hideToast, ToastHost } from '../components/toast';
 import { Navigation } from '../navigation';
 import { useAppSelector } from '../store/useStore';
 import { useColors } from '../theme';
@@ -29,9 +29,14 @@ export function Workspace() {
   return (
     <Appearance mode={appearance}>
       <AboveKeyboard>
-        <ThemedNavigation />
+        {/* Touches pass through a toast, and hide it so that it stops covering their target. */}
+        <View onTouchStart={hideToast} style={styles.content}>
+          <ThemedNavigation />
+        </View>
         <ToastHost />
       </AboveKeyboard>
     </Appearance>
   );
 }
+
+const styles = StyleSheet.create({ content: { flex: 1 } });

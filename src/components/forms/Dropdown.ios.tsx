@@ -1,24 +1,37 @@
 import { Picker } from '@react-native-picker/picker';
-import { useState } from 'react';
-import { Keyboard } from 'react-native';
+import { useContext, useEffect, useRef, useState } from 'react';
+import { Keyboard, View } from 'react-native';
 import { useColors } from '../../theme';
 import { Touchable } from '../buttons/Touchable';
+import { RevealContext } from '../ScrollBody';
 import { PickBox, type DropdownProps } from './PickBox';
 
-/** On iOS the picker is a wheel, so it unfolds beneath its box. */
+/** On iOS the picker is a wheel, rendered inline below the field. */
 export function Dropdown({ label, options, value, invalid, onChange }: DropdownProps) {
   const colors = useColors();
   const [open, setOpen] = useState(false);
   const chosen = options.find(option => option.value === value)?.label;
+  const container = useRef<View>(null);
+  const reveal = useContext(RevealContext);
 
-  function toggle() {
+  // Below a field at the bottom of the viewport, the wheel would open off screen.
+  useEffect(() => {
+    if (open && container.current) reveal(container.current);
+  }, [open, reveal]);
+
+  function toggleWheel() {
     Keyboard.dismiss();
     setOpen(!open);
   }
 
   return (
-    <>
-      <Touchable aria-label={label} aria-valuetext={chosen} aria-expanded={open} onPress={toggle}>
+    <View ref={container} collapsable={false}>
+      <Touchable
+        aria-label={label}
+        aria-valuetext={chosen}
+        aria-expanded={open}
+        onPress={toggleWheel}
+      >
         <PickBox
           text={chosen}
           blank={value === ''}
@@ -37,6 +50,6 @@ export function Dropdown({ label, options, value, invalid, onChange }: DropdownP
           ))}
         </Picker>
       )}
-    </>
+    </View>
   );
 }

@@ -1,7 +1,15 @@
 import { useState, type ReactNode, type Ref } from 'react';
 import { TextInput, View, type TextInputProps } from 'react-native';
-import { CONTROL_HEIGHT, INPUT_TYPE, RADIUS, themedStyles, useColors } from '../../theme';
+import {
+  CONTROL_HEIGHT,
+  INPUT_TYPE,
+  MAX_FONT_SCALE,
+  RADIUS,
+  themedStyles,
+  useColors,
+} from '../../theme';
 import { Text } from '../Text';
+import { hideToast } from '../toast';
 
 export interface InputBoxProps extends Omit<TextInputProps, 'style'> {
   ref?: Ref<TextInput>;
@@ -30,30 +38,43 @@ export function InputBox({
   invalid,
   onFocus,
   onBlur,
+  onChangeText,
   ...input
 }: InputBoxProps) {
   const styles = useStyles();
   const box = useBoxStyles();
   const colors = useColors();
   const [focused, setFocused] = useState(false);
-  // Selecting comes a moment after the focus, so in a blank box it would take the first digit typed.
-  const [hadText, setHadText] = useState(false);
-  if (!focused && hadText !== !!input.value) setHadText(!!input.value);
+  const [isEdited, setEdited] = useState(false);
+  // Android defers `selectTextOnFocus` to the next layout, where it would select newly typed text.
+  const shouldSelectText = input.selectTextOnFocus && !!input.value && !isEdited;
+  // iOS number pads have no return key. React Native adds one when `enterKeyHint` is set.
+  const isNumberPad = input.inputMode === 'decimal' || input.inputMode === 'numeric';
   return (
-    <View style={[box.box, focused && box.focused, invalid && box.invalid]}>
+    <View
+      style={[box.box, figure && styles.figureBox, focused && box.focused, invalid && box.invalid]}
+    >
       {adornment(before)}
       <TextInput
         placeholderTextColor={colors.muted}
         cursorColor={colors.primary}
         autoComplete="off"
+        enterKeyHint={isNumberPad ? 'done' : undefined}
+        maxFontSizeMultiplier={MAX_FONT_SCALE.default}
         {...input}
-        selectTextOnFocus={input.selectTextOnFocus && hadText}
+        selectTextOnFocus={shouldSelectText}
+        onChangeText={text => {
+          hideToast();
+          setEdited(true);
+          onChangeText?.(text);
+        }}
         onFocus={event => {
           setFocused(true);
           onFocus?.(event);
         }}
         onBlur={event => {
           setFocused(false);
+          setEdited(false);
           onBlur?.(event);
         }}
         style={[styles.input, figure && styles.figure, input.multiline && styles.multiline]}
@@ -95,5 +116,7 @@ const useStyles = themedStyles(colors => ({
     outlineWidth: 0,
   },
   figure: INPUT_TYPE.figure,
+  // Fits "100.00" in a half-width field on a 320-point screen.
+  figureBox: { gap: 4, paddingRight: 8 },
   multiline: { minHeight: 88, paddingVertical: 12, textAlignVertical: 'top' },
 }));

@@ -1,3 +1,5 @@
+import { useRef } from 'react';
+import type { TextInput } from 'react-native';
 import { z } from 'zod';
 import { isPin } from '../../domain/pin';
 import { t } from '../../i18n';
@@ -21,6 +23,7 @@ const schema = z
 
 export function NewPinSheet({ changing, close }: SheetProps<true> & { changing?: boolean }) {
   const [setPin] = useSetPinMutation();
+  const repeatInput = useRef<TextInput>(null);
   const form = useZodForm(schema, { pin: '', repeat: '' });
   const submission = useSubmit(form, async ({ pin }) => {
     await setPin(pin).unwrap();
@@ -35,8 +38,16 @@ export function NewPinSheet({ changing, close }: SheetProps<true> & { changing?:
       onCancel={close}
     >
       <Text color="muted">{t('gates.newPin.body')}</Text>
-      <PinField control={form.control} name="pin" label={t('gates.newPin.label')} autoFocus />
       <PinField
+        control={form.control}
+        name="pin"
+        label={t('gates.newPin.label')}
+        autoFocus
+        enterKeyHint="next"
+        onSubmitEditing={() => repeatInput.current?.focus()}
+      />
+      <PinField
+        ref={repeatInput}
         control={form.control}
         name="repeat"
         label={t('gates.newPin.repeat')}

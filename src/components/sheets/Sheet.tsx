@@ -1,17 +1,17 @@
 import { useEffect, useState, type ReactNode } from 'react';
-import { Animated, Easing, Pressable, StyleSheet, View } from 'react-native';
+import { AccessibilityInfo, Animated, Easing, Pressable, StyleSheet, View } from 'react-native';
 import { useBackButton } from '../../hooks/useBackButton';
 import { t } from '../../i18n';
-import { COLUMN, GUTTER, RADIUS, themedStyles } from '../../theme';
+import { COLUMN, GUTTER, MAX_FONT_SCALE, RADIUS, themedStyles } from '../../theme';
 import { GlyphButton } from '../buttons/GlyphButton';
 import { Footer, SafeFrame } from '../SafeFrame';
 import { Text } from '../Text';
 
 const ENTRANCE = {
   toValue: 1,
-  duration: 160,
+  duration: 200,
   easing: Easing.out(Easing.cubic),
-  useNativeDriver: false,
+  useNativeDriver: true,
 };
 const RISE = { inputRange: [0, 1], outputRange: [32, 0] };
 
@@ -29,11 +29,14 @@ interface SheetFrameProps {
 export function Sheet({ title, onDismiss, footer, tall, children }: SheetFrameProps) {
   const styles = useStyles();
   const [entered] = useState(() => new Animated.Value(0));
+  const [isEntering, setEntering] = useState(true);
   useEffect(() => {
     const entrance = Animated.timing(entered, ENTRANCE);
-    entrance.start();
+    entrance.start(() => setEntering(false));
     return () => entrance.stop();
   }, [entered]);
+  // A sheet is not a native modal, so screen readers do not announce it.
+  useEffect(() => AccessibilityInfo.announceForAccessibility(title), [title]);
   useBackButton(() => onDismiss());
 
   return (
@@ -42,6 +45,8 @@ export function Sheet({ title, onDismiss, footer, tall, children }: SheetFramePr
         <Pressable
           aria-hidden
           tabIndex={-1}
+          // The second tap of a double tap lands here, and must not dismiss the sheet.
+          disabled={isEntering}
           onPress={() => void onDismiss()}
           style={StyleSheet.absoluteFill}
         />
@@ -51,6 +56,7 @@ export function Sheet({ title, onDismiss, footer, tall, children }: SheetFramePr
           role="dialog"
           aria-modal
           aria-label={title}
+          onAccessibilityEscape={() => void onDismiss()}
           style={[
             styles.sheet,
             tall && styles.tall,
@@ -63,6 +69,7 @@ export function Sheet({ title, onDismiss, footer, tall, children }: SheetFramePr
               variant="title"
               color="primary"
               numberOfLines={3}
+              maxFontSizeMultiplier={MAX_FONT_SCALE.compact}
               style={styles.title}
             >
               {title}

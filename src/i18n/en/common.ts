@@ -10,6 +10,7 @@ export const common = {
   pickDate: 'Pick from a calendar',
   optional: 'Optional',
   choose: 'Choose',
+  chooseDate: 'Choose a date',
   none: 'None',
   notRecorded: 'Not recorded',
   noPrice: 'No price set',

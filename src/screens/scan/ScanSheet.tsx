@@ -46,7 +46,13 @@ function ScanSheet({
 
   const notice = remark && <Notice {...remark} />;
   return (
-    <View role="dialog" aria-modal aria-label={title} style={StyleSheet.absoluteFill}>
+    <View
+      role="dialog"
+      aria-modal
+      aria-label={title}
+      onAccessibilityEscape={() => close()}
+      style={StyleSheet.absoluteFill}
+    >
       <CameraPane inFront title={title} aim={aim} onSight={sight} onClose={close}>
         {cameraOnly ? (
           <Footer>{notice}</Footer>

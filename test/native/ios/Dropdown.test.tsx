@@ -1,7 +1,8 @@
 import { fireEvent, render, screen } from '@testing-library/react-native';
 import { useState } from 'react';
 import { Dropdown } from '../../../src/components/forms/Dropdown';
-import { Appearance } from '../../../src/shell/Appearance';
+import { RevealContext } from '../../../src/components/ScrollBody';
+import { UiProviders } from '../support/providers';
 
 const OPTIONS = [
   { value: 'r22', label: 'R-22' },
@@ -18,9 +19,7 @@ const wheels = () => screen.UNSAFE_root.findAll(node => String(node.type) === 'R
 
 test('the wheel unfolds beneath its box, and the box says what is chosen', () => {
   render(
-    <Appearance mode="light">
-      <GasDropdown />
-    </Appearance>,
+    <GasDropdown />, { wrapper: UiProviders }
   );
   expect(wheels()).toHaveLength(0);
 
@@ -31,4 +30,18 @@ test('the wheel unfolds beneath its box, and the box says what is chosen', () =>
 
   fireEvent.press(box());
   expect(wheels()).toHaveLength(0);
+});
+
+test('opening the wheel scrolls it into view', () => {
+  const reveal = jest.fn();
+  render(
+    <RevealContext value={reveal}>
+      <GasDropdown />
+    </RevealContext>,
+    { wrapper: UiProviders },
+  );
+  expect(reveal).not.toHaveBeenCalled();
+
+  fireEvent.press(box());
+  expect(reveal).toHaveBeenCalledTimes(1);
 });
