@@ -24,24 +24,32 @@ async function startSession(platform: Platform) {
   return { store, end };
 }
 
-/** Opens the journal and builds the store over it, again on each retry. */
+// Android remounts the app when it recreates the activity, as after a font size change. SQLite
+// rejects a second connection, so each session waits until the previous one has closed.
+let previousSessionEnded: Promise<void> = Promise.resolve();
+
+/** Opens the journal and creates its store, on mount and on each `retry`. */
 export function useSession(platform: Platform) {
   const [attempt, setAttempt] = useState(0);
   const [outcome, setOutcome] = useState<{ store?: Store; failure?: StartupFailure }>({});
 
   useEffect(() => {
-    const started = startSession(platform).then(
-      session => {
-        setOutcome({ store: session.store });
-        return session;
-      },
-      (error: unknown) => {
-        console.error(error);
-        setOutcome({ failure: error instanceof JournalTooNewError ? 'tooNew' : 'failed' });
-        return null;
-      },
-    );
-    return () => void started.then(session => session?.end());
+    const started = previousSessionEnded
+      .then(() => startSession(platform))
+      .then(
+        session => {
+          setOutcome({ store: session.store });
+          return session;
+        },
+        (error: unknown) => {
+          console.error(error);
+          setOutcome({ failure: error instanceof JournalTooNewError ? 'tooNew' : 'failed' });
+          return null;
+        },
+      );
+    return () => {
+      previousSessionEnded = started.then(session => session?.end()).catch(console.error);
+    };
   }, [platform, attempt]);
 
   function retry() {

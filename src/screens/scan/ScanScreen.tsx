@@ -27,6 +27,8 @@ export function ScanScreen() {
   const { sight, read } = useCodeReader(async code => {
     const tag = tidyLine(code);
     const known = await findCylinder(tag);
+    // The screen may have been closed during the lookup.
+    if (!navigation.isFocused()) return;
     const choice = known === null ? await openSheet(UnknownTagSheet, { tag }) : known;
     if (choice === 'new') navigation.replace('NewCylinder', { tag });
     else if (choice) open(choice.id);

@@ -1,16 +1,22 @@
-import { screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { AccessibilityInfo, Appearance } from 'react-native';
+import { showToast } from '../../../src/components/toast';
 import { savePreferences } from '../../../src/services/preferences';
 import { testPhone, type TestPhone } from '../../support/phone';
-import { emitBarcode, findByRole, pressButton, renderApp, typeText } from '../support/app';
+import {
+  emitBarcode,
+  findByRole,
+  pauseDatabase,
+  pressButton,
+  renderApp,
+  typeText,
+} from '../support/app';
 
 let phone: TestPhone;
 
 beforeEach(async () => {
   phone = await testPhone();
-  jest.useFakeTimers();
 });
-afterEach(() => jest.useRealTimers());
 
 test('a fresh install opens Home, and a site is saved from its sheet', async () => {
   await renderApp(phone);
@@ -71,4 +77,44 @@ test('the phone’s own keyboard and dialogs follow the chosen appearance', asyn
   await renderApp(phone);
   await findByRole('button', 'Cylinders');
   expect(setColorScheme).toHaveBeenLastCalledWith('dark');
+});
+
+test('a remount opens the database only after the previous connection has closed', async () => {
+  const openSqlite = jest.spyOn(phone.parts, 'openSqlite');
+  let finishClosing = () => {};
+  jest
+    .spyOn(phone.sqlite, 'close')
+    .mockReturnValueOnce(new Promise(resolve => (finishClosing = resolve)));
+  await renderApp(phone);
+  await findByRole('heading', 'Tarebook');
+
+  await screen.unmountAsync();
+  await renderApp(phone);
+  expect(openSqlite).toHaveBeenCalledTimes(1);
+
+  finishClosing();
+  expect(await findByRole('heading', 'Tarebook')).toBeOnTheScreen();
+});
+
+test('closing Scan during a tag lookup opens no sheet over Home', async () => {
+  await renderApp(phone);
+  await pressButton('Scan');
+  await findByRole('heading', 'Scan');
+  const resumeDatabase = pauseDatabase(phone);
+  await emitBarcode('JUG-9');
+  await pressButton('Close');
+  await resumeDatabase();
+
+  expect(screen.queryByRole('button', { name: 'Tag a new cylinder' })).toBeNull();
+  expect(screen.getByRole('heading', { name: 'Tarebook' })).toBeOnTheScreen();
+});
+
+test('a touch hides the toast', async () => {
+  await renderApp(phone);
+  const scanButton = await findByRole('button', 'Scan');
+  act(() => showToast('done', 'Site saved'));
+  expect(screen.getByText('Site saved')).toBeOnTheScreen();
+
+  fireEvent(scanButton, 'touchStart');
+  expect(screen.queryByText('Site saved')).toBeNull();
 });

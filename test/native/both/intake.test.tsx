@@ -3,9 +3,14 @@ import { editCylinder } from '../../../src/services/cylinders';
 import { setPin } from '../../../src/services/pin';
 import { carryRows } from '../../support/journals';
 import { testPhone, type TestPhone } from '../../support/phone';
-import { emitBarcode, findByRole, pressButton, renderApp, typeText } from '../support/app';
-
-afterEach(() => jest.useRealTimers());
+import {
+  emitBarcode,
+  findByRole,
+  pauseDatabase,
+  pressButton,
+  renderApp,
+  typeText,
+} from '../support/app';
 
 describe('the edit form of a cylinder that two offline phones overdrew', () => {
   let phone: TestPhone;
@@ -24,7 +29,6 @@ describe('the edit form of a cylinder that two offline phones overdrew', () => {
     await carryRows(otherPhone, phone);
     phone.setTime('2027-04-15T11:00');
 
-    jest.useFakeTimers();
     await renderApp(phone);
     await pressButton(/Overdrawn/);
     await pressButton('Edit cylinder');
@@ -56,6 +60,17 @@ describe('the edit form of a cylinder that two offline phones overdrew', () => {
     expect((await phone.cylinder(cylinderId)).dotExpiry).toBe('2031-03-31');
   });
 
+  test('ignores Back while its save is pending', async () => {
+    typeText('Tag', 'JUG-2');
+    const resumeDatabase = pauseDatabase(phone);
+    await pressButton('Save changes');
+    await pressButton('Back');
+    expect(screen.getByRole('button', { name: 'Save changes' })).toBeBusy();
+
+    await resumeDatabase();
+    expect(await findByRole('heading', 'JUG-2')).toBeOnTheScreen();
+  });
+
   test('clears the weight alert when Gross is entered', async () => {
     typeText('Gross', '12');
     await saveChanges('JUG-1');
@@ -66,7 +81,6 @@ describe('the edit form of a cylinder that two offline phones overdrew', () => {
 test('continuous scanning adds one line per new tag, ignoring repeated camera events', async () => {
   const phone = await testPhone();
   await phone.tag({ tag: '036000291452' });
-  jest.useFakeTimers();
   await renderApp(phone);
   for (const name of ['Cylinders', 'Add', /Receive stock/, 'Scan several']) await pressButton(name);
   await findByRole('button', 'Done');
