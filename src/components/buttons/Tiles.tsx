@@ -12,6 +12,8 @@ export interface Tile extends PressProps {
 }
 
 const LARGE_TEXT = 1.3;
+// Above this scale, "Refrigerants" breaks mid-word on a 320-point screen.
+const MAX_TITLE_FONT_SCALE = 1.6;
 
 /** A grid of actions or destinations: three across, or two when text is large. */
 export function Tiles({ tiles }: { tiles: Tile[] }) {
@@ -34,7 +36,12 @@ export function Tiles({ tiles }: { tiles: Tile[] }) {
           <View style={!!press.unavailable && styles.faded}>
             <Icon name={icon} color={press.unavailable ? 'muted' : 'primary'} />
           </View>
-          <Text variant="badge" color={press.unavailable ? 'muted' : 'text'} align="center">
+          <Text
+            variant="badge"
+            color={press.unavailable ? 'muted' : 'text'}
+            align="center"
+            maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE}
+          >
             {title}
           </Text>
         </Touchable>

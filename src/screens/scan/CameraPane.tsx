@@ -10,7 +10,7 @@ import { useIsForeground } from '../../hooks/useIsForeground';
 import { usePlatform } from '../../hooks/usePlatform';
 import { t } from '../../i18n';
 import type { CameraState } from '../../platform';
-import { COLUMN, GUTTER, RADIUS, THEMES } from '../../theme';
+import { COLUMN, GUTTER, MAX_FONT_SCALE, RADIUS, THEMES } from '../../theme';
 import { DARK } from '../../theme/palette';
 
 const CORNERS =
@@ -57,7 +57,13 @@ export function CameraPane({ title, aim, inFront, onSight, onClose, children }: 
           <View style={styles.header}>
             <View style={styles.shade}>
               <GlyphButton icon="close" color="text" label={t('common.close')} onPress={onClose} />
-              <Text role="heading" variant="title" numberOfLines={1} style={styles.title}>
+              <Text
+                role="heading"
+                variant="title"
+                numberOfLines={1}
+                maxFontSizeMultiplier={MAX_FONT_SCALE.compact}
+                style={styles.title}
+              >
                 {title}
               </Text>
             </View>
