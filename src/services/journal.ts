@@ -22,7 +22,11 @@ export async function openJournal(
 ): Promise<Journal> {
   const { storage, clock } = platform;
   const database = await openDatabase(await platform.openSqlite());
-  const preferences = await readPreferences(storage);
+  const preferences = await readPreferences(storage).catch(async (error: unknown) => {
+    // A connection left open would make SQLite reject the retry.
+    await database.close();
+    throw error;
+  });
   return {
     database,
     storage,
