@@ -10,9 +10,10 @@ export async function readFilterChoices(db: Db) {
     sql`SELECT DISTINCT refrigerantId AS id FROM cylinderStates`,
   );
   const trucksAndSites = await db.all<Location>(sql`
-    SELECT DISTINCT s.locationType, COALESCE(sites.name, s.locationLabel) AS locationLabel, s.locationSiteId
+    SELECT s.locationType, COALESCE(sites.name, MIN(s.locationLabel)) AS locationLabel, s.locationSiteId
     FROM cylinderStates s LEFT JOIN sites ON sites.id = s.locationSiteId
     WHERE s.isOnHand = 1 AND s.locationType <> 'shop'
+    GROUP BY s.locationType, COALESCE(s.locationSiteId, s.locationNameKey)
     ORDER BY s.locationType = 'site', sites.searchKey, length(s.locationLabel), s.locationLabel`);
   return { hasCylinders: used.length > 0, gasIds: used.map(({ id }) => id), trucksAndSites };
 }

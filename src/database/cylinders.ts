@@ -3,6 +3,7 @@ import type { WeightAlert } from '../domain/ledger/fold';
 import type { CylinderState, Location } from '../domain/ledger/types';
 import type { Cylinder, CylinderStatus, Ownership, SafetyClass } from '../domain/records';
 import { tagKey } from '../domain/tags';
+import { nameKey } from '../domain/text';
 import type { Weight } from '../domain/weight';
 import type { Db } from './connection';
 import { allOf, matches, readPage } from './fragments';
@@ -60,7 +61,7 @@ export interface CylinderFilter {
 
 const SEARCHED = sql`
   c.searchKey || ' ' || s.refrigerantId || ' ' || s.locationType ||
-  COALESCE(sites.searchKey, s.locationKey)`;
+  COALESCE(sites.searchKey, s.locationSearchKey)`;
 
 function hasStatus(status: CylinderFilter['status']) {
   if (status === 'deleted') return sql`c.deleted`;
@@ -69,11 +70,11 @@ function hasStatus(status: CylinderFilter['status']) {
   return allOf(sql`NOT c.deleted`, status && sql`s.status = ${status}`);
 }
 
-const isAt = ({ locationType, locationLabel, locationSiteId }: Location) =>
+const buildLocationCondition = ({ locationType, locationLabel, locationSiteId }: Location) =>
   locationSiteId === null
     ? allOf(
         sql`s.locationType = ${locationType}`,
-        locationLabel && sql`s.locationLabel = ${locationLabel}`,
+        locationLabel && sql`s.locationNameKey = ${nameKey(locationLabel)}`,
       )
     : sql`s.locationSiteId = ${locationSiteId}`;
 
@@ -91,7 +92,7 @@ const passes = ({
     exceptStatus && sql`s.status <> ${exceptStatus}`,
     refrigerantId && sql`s.refrigerantId = ${refrigerantId}`,
     ownership && sql`c.ownership = ${ownership}`,
-    location && isAt(location),
+    location && buildLocationCondition(location),
     isRecovery !== undefined && sql`s.isRecovery = ${isRecovery}`,
     matches(SEARCHED, search),
   );
@@ -117,9 +118,11 @@ export const findByTag = (db: Db, tag: string) =>
     sql`${CYLINDER_VIEWS} WHERE c.tagKey = ${tagKey(tag)} ORDER BY c.deleted, c.createdAt`,
   );
 
+/** One name per truck, even where offline phones stored it with different case or spacing. */
 export async function listTruckNames(db: Db): Promise<string[]> {
   const trucks = await db.all<{ name: string }>(sql`
-    SELECT DISTINCT locationLabel AS name FROM cylinderStates
-    WHERE isOnHand = 1 AND locationType = 'truck' AND locationLabel IS NOT NULL ORDER BY length(name), name`);
+    SELECT MIN(locationLabel) AS name FROM cylinderStates
+    WHERE isOnHand = 1 AND locationType = 'truck' AND locationLabel IS NOT NULL
+    GROUP BY locationNameKey ORDER BY length(name), name`);
   return trucks.map(truck => truck.name);
 }

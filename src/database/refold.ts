@@ -6,13 +6,17 @@ import { fold, weightAlertOf } from '../domain/ledger/fold';
 import type { CylinderState, Gravities, Step } from '../domain/ledger/types';
 import type { Cylinder } from '../domain/records';
 import type { Row } from '../domain/rows';
-import { searchKey } from '../domain/text';
+import { nameKey, searchKey } from '../domain/text';
 import type { Db } from './connection';
 import { upsert, valuesOf } from './fragments';
 import { readRefrigerantsById } from './refrigerants';
 import { recordColumns } from './rows';
 
-type KeyedEntry = FoldedEntry & { entryKey: number };
+interface KeyedEntry extends FoldedEntry {
+  entryKey: number;
+  /** The entry's current `effects` row as a JSON array of `EFFECT_COLUMNS`, or null if it has none. */
+  storedEffect: string | null;
+}
 
 // Bounds the entries held in memory when a first sync refolds a whole journal.
 const CYLINDERS_PER_BATCH = 100;
@@ -29,9 +33,9 @@ const stateValues = (state: CylinderState) => STATE_COLUMNS.map(column => state[
 
 const CYLINDER_COLUMNS = [
   ...['cylinderId', 'refrigerantId', 'limitLb', 'isOnHand', 'isRecovery', 'isOpenRental'],
-  ...['weightAlert', 'lastEntryAt', 'locationKey', ...STATE_COLUMNS],
+  ...['weightAlert', 'lastEntryAt', 'locationSearchKey', 'locationNameKey', ...STATE_COLUMNS],
 ];
-const cylinderValues = (cylinder: Cylinder, state: CylinderState, last?: FoldedEntry) => [
+const buildCylinderStateRow = (cylinder: Cylinder, state: CylinderState, last?: FoldedEntry) => [
   cylinder.id,
   state.refrigerantId,
   state.limitLb,
@@ -41,6 +45,7 @@ const cylinderValues = (cylinder: Cylinder, state: CylinderState, last?: FoldedE
   weightAlertOf(cylinder, state),
   last ? `${last.date} ${last.time}` : '',
   searchKey(state.locationLabel ?? ''),
+  nameKey(state.locationLabel ?? ''),
   ...stateValues(state),
 ];
 
@@ -48,7 +53,7 @@ const EFFECT_COLUMNS = [
   ...['entryKey', 'position', 'date', 'nextDate', 'refrigerantId', 'heading', 'movedLb'],
   ...['unaccountedLb', 'otherGasId', 'otherGasLb', 'heldGasId', ...STATE_COLUMNS],
 ];
-const effectValues = (step: Step<KeyedEntry>, position: number, steps: Step[]) => [
+const buildEffectRow = (step: Step<KeyedEntry>, position: number, steps: Step[]) => [
   step.entry.entryKey,
   position,
   step.date,
@@ -76,29 +81,32 @@ async function refoldBatch(db: Db, ids: readonly string[], gravities: Gravities)
   const cylinders = await db.all<Cylinder>(
     sql`SELECT ${recordColumns('cylinders')} FROM cylinders WHERE id IN ${valuesOf(ids)}`,
   );
-  const entries = await db.all<KeyedEntry>(
-    sql`SELECT entryKey, ${raw(FOLDED_FIELDS.join(', '))} FROM transactions WHERE cylinderId IN ${valuesOf(ids)}`,
-  );
+  const entries = await db.all<KeyedEntry>(sql`
+    SELECT entryKey, ${raw(FOLDED_FIELDS.join())},
+      (SELECT json_array(${raw(EFFECT_COLUMNS.join())}) FROM effects WHERE entryKey = t.entryKey) AS storedEffect
+    FROM transactions t WHERE cylinderId IN ${valuesOf(ids)}`);
   const ledgers = new Map<string, KeyedEntry[]>(cylinders.map(({ id }) => [id, []]));
   for (const entry of entries) ledgers.get(entry.cylinderId)?.push(entry);
 
   const states: unknown[][] = [];
-  const effects: unknown[][] = [];
-  const uncounted = new Set(entries.map(entry => entry.entryKey));
+  const changedEffects: unknown[][] = [];
+  const uncountedEntryKeys = new Set(entries.map(entry => entry.entryKey));
   for (const cylinder of cylinders) {
     const { steps, state } = fold(cylinder, ledgers.get(cylinder.id) ?? [], gravities);
-    if (state) states.push(cylinderValues(cylinder, state, steps.at(-1)?.entry));
+    if (state) states.push(buildCylinderStateRow(cylinder, state, steps.at(-1)?.entry));
     steps.forEach((step, position) => {
-      effects.push(effectValues(step, position, steps));
-      uncounted.delete(step.entry.entryKey);
+      const effect = buildEffectRow(step, position, steps);
+      // Appending an entry changes two effects, however long the ledger is.
+      if (JSON.stringify(effect) !== step.entry.storedEffect) changedEffects.push(effect);
+      uncountedEntryKeys.delete(step.entry.entryKey);
     });
   }
 
   await db.run(sql`DELETE FROM cylinderStates WHERE cylinderId IN ${valuesOf(ids)}`);
-  if (uncounted.size > 0)
-    await db.run(sql`DELETE FROM effects WHERE entryKey IN ${valuesOf([...uncounted])}`);
+  if (uncountedEntryKeys.size > 0)
+    await db.run(sql`DELETE FROM effects WHERE entryKey IN ${valuesOf([...uncountedEntryKeys])}`);
   await upsert(db, 'cylinderStates', CYLINDER_COLUMNS, states);
-  await upsert(db, 'effects', EFFECT_COLUMNS, effects);
+  await upsert(db, 'effects', EFFECT_COLUMNS, changedEffects);
 }
 
 /** The cylinders whose folds these rows bear on. */

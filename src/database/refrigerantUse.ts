@@ -17,11 +17,11 @@ export interface Holding extends Location {
 /** Where a gas is: the shop, then each truck, then each site. */
 export const listHoldings = (db: Db, refrigerantId: string) =>
   db.all<Holding>(sql`
-    SELECT locationType, COALESCE(sites.name, s.locationLabel) AS locationLabel, locationSiteId,
+    SELECT locationType, COALESCE(sites.name, MIN(s.locationLabel)) AS locationLabel, locationSiteId,
       COUNT(*) AS cylinders, SUM(netLb * NOT isRecovery) AS stockLb, SUM(netLb * isRecovery) AS recoveredLb
     FROM cylinderStates s LEFT JOIN sites ON sites.id = locationSiteId
     WHERE isOnHand = 1 AND refrigerantId = ${refrigerantId}
-    GROUP BY locationType, COALESCE(locationSiteId, s.locationLabel)
+    GROUP BY locationType, COALESCE(locationSiteId, s.locationNameKey)
     ORDER BY locationType <> 'shop', sites.searchKey, length(s.locationLabel), s.locationLabel`);
 
 type GasMonth = { refrigerantId: string; month: Month };

@@ -9,12 +9,14 @@ import { withUsage, type Usage } from './usage';
 const RECENT_ORDERS = 200;
 const RECENT_SITES = 3;
 
+const ORDER_BY_NAME = sql`ORDER BY sites.searchKey, sites.rowid`;
+
 export interface SiteFilter {
   search?: string;
   deleted?: boolean;
 }
 
-const passes = ({ search, deleted = false }: SiteFilter) =>
+const buildFilterCondition = ({ search, deleted = false }: SiteFilter) =>
   allOf(sql`sites.deleted = ${deleted}`, matches(sql`sites.searchKey`, search));
 
 interface VisitedSite extends Site {
@@ -41,16 +43,24 @@ export async function listSites(
 ): Promise<Page<SiteSummary>> {
   const page = await readPage<VisitedSite>(
     db,
-    sql`${VISITED_SITES} WHERE ${passes(filter)} ORDER BY sites.searchKey, sites.rowid`,
+    sql`${VISITED_SITES} WHERE ${buildFilterCondition(filter)} ${ORDER_BY_NAME}`,
     offset,
   );
   return { ...page, items: await withUsage(db, page.items, 'siteId') };
 }
 
+/** As `listSites`, without the visit and usage aggregates. */
+export const listSiteRecords = (db: Db, filter: SiteFilter, offset = 0) =>
+  readPage<Site>(
+    db,
+    sql`SELECT ${recordColumns('sites')} FROM sites WHERE ${buildFilterCondition(filter)} ${ORDER_BY_NAME}`,
+    offset,
+  );
+
 export const countSites = (db: Db, filter: SiteFilter) =>
   db.one<{ count: number; hasDeleted: boolean }>(sql`
     SELECT COUNT(*) AS count, EXISTS (SELECT 1 FROM sites WHERE deleted = 1) AS hasDeleted
-    FROM sites WHERE ${passes(filter)}`);
+    FROM sites WHERE ${buildFilterCondition(filter)}`);
 
 export const readSite = (db: Db, id: string) => readRecord(db, 'sites', id);
 

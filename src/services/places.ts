@@ -25,6 +25,8 @@ export async function locate(change: Change, place: Place): Promise<Location> {
   }
 }
 
+const getLocationKey = ({ locationSiteId, locationLabel }: Location) =>
+  locationSiteId ?? nameKey(locationLabel ?? '');
+
 export const isSameLocation = (a: Location, b: Location) =>
-  a.locationType === b.locationType &&
-  (a.locationSiteId ?? a.locationLabel) === (b.locationSiteId ?? b.locationLabel);
+  a.locationType === b.locationType && getLocationKey(a) === getLocationKey(b);

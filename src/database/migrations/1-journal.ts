@@ -62,7 +62,8 @@ const caches = [
     limitLb INTEGER NOT NULL, status TEXT NOT NULL, heldSince TEXT NOT NULL,
     locationType TEXT NOT NULL, locationLabel TEXT, locationSiteId TEXT,
     isOnHand INTEGER NOT NULL, isRecovery INTEGER NOT NULL, isOpenRental INTEGER NOT NULL,
-    weightAlert TEXT, lastEntryAt TEXT NOT NULL, locationKey TEXT NOT NULL)`,
+    weightAlert TEXT, lastEntryAt TEXT NOT NULL,
+    locationSearchKey TEXT NOT NULL, locationNameKey TEXT NOT NULL)`,
   'CREATE INDEX stock ON cylinderStates (isOnHand, refrigerantId, isRecovery, netLb)',
   'CREATE INDEX statesByLastEntry ON cylinderStates (isOnHand, lastEntryAt)',
   'CREATE INDEX openRentals ON cylinderStates (isOpenRental) WHERE isOpenRental = 1',
@@ -74,6 +75,7 @@ const caches = [
     heldGasId TEXT NOT NULL, netLb INTEGER NOT NULL, status TEXT NOT NULL, heldSince TEXT NOT NULL,
     locationType TEXT NOT NULL, locationLabel TEXT, locationSiteId TEXT)`,
   'CREATE INDEX effectsByDate ON effects (date)',
+  "CREATE INDEX heldEffectsByNextDate ON effects (nextDate, date) WHERE status NOT IN ('returned', 'retired')",
 
   // Every entry that counts, with what it did. From `date` until `nextDate`, its cylinder held
   // `netLb` of `heldGasId` with that status and location.

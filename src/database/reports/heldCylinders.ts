@@ -19,7 +19,7 @@ export const HELD_CYLINDER = sql`
 
 /**
  * Each cylinder `c` whose stay was open at a month's end, with its last row `l` of `ledger` by then.
- * Nearly every entry is older than that, so `+date` has SQLite scan the table instead of the index.
+ * Nearly every entry is older than that, so `+date` keeps SQLite off `effectsByDate`.
  */
 export const heldAtEndOf = (month: Month) => sql`(
   SELECT * FROM ledger WHERE entryKey IN (

@@ -4,7 +4,7 @@ import type { Month } from '../../domain/calendar';
 import type { Heading } from '../../domain/ledger/types';
 import type { Entry } from '../../domain/records';
 import type { Weight } from '../../domain/weight';
-import type { Database } from '../connection';
+import type { Database, Db } from '../connection';
 import { gasColumns, WITH_WORKPLACE, type NamedGas } from './columns';
 
 const ENTRIES_PER_BATCH = 500;
@@ -44,26 +44,35 @@ const LINES = sql`
   LEFT JOIN suppliers p ON p.id = l.supplierId
   ORDER BY l.date, l.time, l.createdAt, l.id`;
 
+/** Reads each row as one JSON text, which crosses from SQLite several times faster than its cells. */
+async function readBatch(db: Db, table: string, offset: number): Promise<LedgerLine[]> {
+  const columns = await db.all<{ name: string }>(sql`SELECT name FROM pragma_table_info(${table})`);
+  const jsonPairs = columns.map(({ name }) => `'${name}', ${name}`).join();
+  const rows = await db.all<{ json: string } & Pick<Entry, 'leak' | 'disposal' | 'voided'>>(sql`
+    SELECT json_object(${raw(jsonPairs)}) AS json, leak, disposal, voided FROM ${raw(table)}
+    WHERE rowid > ${offset} ORDER BY rowid LIMIT ${ENTRIES_PER_BATCH}`);
+  return rows.map(({ json, ...flags }) => Object.assign(JSON.parse(json) as LedgerLine, flags));
+}
+
 /**
- * Hands over every entry, oldest first, a batch at a time, with the share done so far. It reads from
- * a copy, so that saves and syncs carry on meanwhile and none puts half a correction into the result.
+ * Passes every entry to `onBatch`, oldest first, with `progress` from 0 to 1. It reads a snapshot
+ * table, so saves and syncs can run meanwhile without putting half a correction into the result.
  */
 export async function readWholeLedger(
   { read }: Database,
-  take: (lines: LedgerLine[], done: number) => Promise<void>,
+  onBatch: (lines: LedgerLine[], progress: number) => Promise<void>,
 ): Promise<void> {
-  const copy = raw(`temp.[ledger ${uuid()}]`);
-  await read(db => db.run(sql`CREATE TABLE ${copy} AS ${LINES}`));
+  const snapshotTable = `ledger_${uuid().replaceAll('-', '')}`;
+  await read(db => db.run(sql`CREATE TEMP TABLE ${raw(snapshotTable)} AS ${LINES}`));
   try {
     const { count } = await read(db =>
-      db.one<{ count: number }>(sql`SELECT COUNT(*) AS count FROM ${copy}`),
+      db.one<{ count: number }>(sql`SELECT COUNT(*) AS count FROM ${raw(snapshotTable)}`),
     );
-    for (let taken = 0; taken < count; taken += ENTRIES_PER_BATCH) {
-      const batch = sql`SELECT * FROM ${copy} WHERE rowid > ${taken} ORDER BY rowid LIMIT ${ENTRIES_PER_BATCH}`;
-      const lines = await read(db => db.all<LedgerLine>(batch));
-      await take(lines, (taken + lines.length) / count);
+    for (let offset = 0; offset < count; offset += ENTRIES_PER_BATCH) {
+      const lines = await read(db => readBatch(db, snapshotTable, offset));
+      await onBatch(lines, (offset + lines.length) / count);
     }
   } finally {
-    await read(db => db.run(sql`DROP TABLE ${copy}`));
+    await read(db => db.run(sql`DROP TABLE ${raw(snapshotTable)}`));
   }
 }

@@ -1,6 +1,9 @@
+import { readFilterChoices } from '../../../src/database/cylinderChoices';
+import { listTruckNames, totalCylinders } from '../../../src/database/cylinders';
 import { readOrderDetail } from '../../../src/database/orders';
+import { listHoldings } from '../../../src/database/refrigerantUse';
 import { correctEntry } from '../../../src/services/corrections';
-import { returnCylinder } from '../../../src/services/cylinderActions';
+import { returnCylinder, transferCylinder } from '../../../src/services/cylinderActions';
 import { deleteRecord, restoreRecord } from '../../../src/services/deletion';
 import { continueOrder } from '../../../src/services/orders';
 import { setPin, unlockManager } from '../../../src/services/pin';
@@ -174,4 +177,38 @@ test('of two PINs created offline, the later one applies on both phones', async 
   await syncPhones();
   expect(await refusalOf(unlockManager(first.journal, '1111'))).toMatchObject({ code: 'wrongPin' });
   await expect(unlockManager(first.journal, '2222')).resolves.toBeUndefined();
+});
+
+describe('a truck that two offline phones spelled differently', () => {
+  let secondCylinderId: string;
+  beforeEach(async () => {
+    await first.tag({ tag: 'A', place: { at: 'truck', truck: 'Truck 2' } });
+    secondCylinderId = await second.tag({ tag: 'B', place: { at: 'truck', truck: 'truck2' } });
+    await syncPhones();
+  });
+
+  test('is offered under one name', async () => {
+    expect(await second.read(listTruckNames)).toEqual(['Truck 2']);
+  });
+
+  test('is one location of its refrigerant', async () => {
+    expect(await second.read(db => listHoldings(db, 'r410a'))).toMatchObject([
+      { locationLabel: 'Truck 2', cylinders: 2, stockLb: 50_00 },
+    ]);
+  });
+
+  test('is one filter value that matches both cylinders', async () => {
+    const { trucksAndSites } = await second.read(readFilterChoices);
+    expect(trucksAndSites).toHaveLength(1);
+    const totals = await second.read(db => totalCylinders(db, { location: trucksAndSites[0] }));
+    expect(totals).toEqual({ count: 2, netLb: 50_00 });
+  });
+
+  test('refuses a transfer from one spelling to the other', async () => {
+    const transfer = transferCylinder(second.journal, {
+      cylinderId: secondCylinderId,
+      place: { at: 'truck', truck: 'Truck 2' },
+    });
+    expect((await refusalOf(transfer)).code).toBe('alreadyThere');
+  });
 });
