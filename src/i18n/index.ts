@@ -1,3 +1,4 @@
+import { weakMapMemoize } from '@reduxjs/toolkit';
 import { createInstance } from 'i18next';
 import { formatDay, formatMonth } from '../domain/calendar';
 import { groupThousands } from '../domain/decimal';
@@ -37,4 +38,5 @@ void i18n.init({
 
 for (const [name, format] of Object.entries(FORMATS)) i18n.services.formatter?.add(name, format);
 
-export const t = i18n.getFixedT('en');
+// A lookup is slow next to rendering its text, and most calls pass only a key.
+export const t = weakMapMemoize(i18n.getFixedT('en'));

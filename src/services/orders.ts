@@ -49,8 +49,7 @@ async function addVisit(change: Change, order: ServiceOrder, visit: Visit): Prom
       const placed = await placeLine(change, context, line);
       entries.push(await addLine(change, context, placed, line, field));
       if (needsExpiryConfirmation(placed, line.kind) && !line.confirmExpired) {
-        const { tag, dotExpiry } = placed.ledger.cylinder;
-        refuse('dotExpired', { tag, date: dotExpiry }, 'confirmExpired');
+        refuse('dotExpired', {}, 'confirmExpired');
       }
     });
   }

@@ -12,8 +12,13 @@ export const JOURNAL_TAGS = ['Journal'] as const;
 export const api = createApi({
   baseQuery: fakeBaseQuery<Refusal>(),
   tagTypes: JOURNAL_TAGS,
+  // Reads are local and fast, so a screen reads on mount instead of showing a cached result.
+  keepUnusedDataFor: 0,
   endpoints: () => ({}),
 });
+
+/** Hook options for a caller that only uses the trigger, so request state does not re-render it. */
+export const TRIGGER_ONLY = { selectFromResult: () => ({}) };
 
 export interface StoreExtra {
   journal: Journal;
@@ -22,8 +27,8 @@ export interface StoreExtra {
 
 type JournalWork<Arg, Result> = (journal: Journal, arg: Arg) => Promise<Result> | Result;
 
-/** An endpoint whose work gives its data, or throws the refusal that becomes its error. */
-export function endpointOf<Result, Arg = void>(
+/** Maps the result of `work` to `data`, and a thrown `Refused` to `error`. */
+export function createEndpoint<Result, Arg = void>(
   work: (extra: StoreExtra, arg: Arg) => Promise<Result> | Result,
 ) {
   async function queryFn(
@@ -42,22 +47,29 @@ export function endpointOf<Result, Arg = void>(
   return { queryFn };
 }
 
-/** A mutation that changes no record, so that nothing is read again after it. */
-export const running = <Result, Arg = void>(work: JournalWork<Arg, Result>) =>
-  endpointOf(({ journal }, arg: Arg) => work(journal, arg));
+/** An endpoint with no cache tags: it is never refetched, and invalidates nothing. */
+export const createUntaggedEndpoint = <Result, Arg = void>(work: JournalWork<Arg, Result>) =>
+  createEndpoint(({ journal }, arg: Arg) => work(journal, arg));
 
-/** A mutation that calls a service. */
-export const saving = <Result, Arg = void>(work: JournalWork<Arg, Result>) => ({
-  ...running(work),
-  invalidatesTags: (_result: unknown, refusal?: Refusal) => (refusal ? [] : JOURNAL_TAGS),
-});
+export const invalidateJournal = () => api.util.invalidateTags([...JOURNAL_TAGS]);
 
-/** A query that needs more of the journal than its tables, such as a service's preview. */
-export const asking = <Result, Arg = void>(work: JournalWork<Arg, Result>) => ({
-  ...running(work),
+/** A mutation that calls a service. Every subscribed query is refetched after it succeeds. */
+export function createSaveEndpoint<Result, Arg = void>(work: JournalWork<Arg, Result>) {
+  const endpoint = createUntaggedEndpoint(work);
+  async function queryFn(arg: NoInfer<Arg>, queryApi: BaseQueryApi) {
+    const result = await endpoint.queryFn(arg, queryApi);
+    // Deferred so that the caller navigates first. RTK Query then holds the invalidation until the
+    // new screen's queries settle, and the screens behind it do not delay them.
+    if ('data' in result) setTimeout(() => queryApi.dispatch(invalidateJournal()), 0);
+    return result;
+  }
+  return { queryFn };
+}
+
+/** A query that receives the whole `Journal`, as a service's preview does. */
+export const createJournalEndpoint = <Result, Arg = void>(work: JournalWork<Arg, Result>) => ({
+  ...createUntaggedEndpoint(work),
   providesTags: JOURNAL_TAGS,
-  // Its answer can depend on the time, so it is not kept.
-  keepUnusedDataFor: 0,
 });
 
 export interface Preview<Outcome> {
@@ -67,7 +79,7 @@ export interface Preview<Outcome> {
 
 /** Returns a refusal as data, not as an error, so it stays rendered while the next preview loads. */
 export const createPreviewEndpoint = <Outcome, Arg>(preview: JournalWork<Arg, Outcome>) =>
-  asking(async (journal, arg: Arg): Promise<Preview<Outcome>> => {
+  createJournalEndpoint(async (journal, arg: Arg): Promise<Preview<Outcome>> => {
     try {
       return { outcome: await preview(journal, arg) };
     } catch (error) {
@@ -76,17 +88,16 @@ export const createPreviewEndpoint = <Outcome, Arg>(preview: JournalWork<Arg, Ou
     }
   });
 
-/** A query straight on the database. */
-export const reading = <Result, Arg = void>(read: (db: Db, arg: Arg) => Promise<Result>) => ({
-  ...running((journal, arg: Arg) => journal.database.read(db => read(db, arg))),
-  providesTags: JOURNAL_TAGS,
-});
+/** A query that runs `read` on the database. */
+export const createReadEndpoint = <Result, Arg = void>(
+  read: (db: Db, arg: Arg) => Promise<Result>,
+) => createJournalEndpoint((journal, arg: Arg) => journal.database.read(db => read(db, arg)));
 
 /** An infinite query over a paged read. */
-export const paging = <Item, Arg = void>(
+export const createPagedEndpoint = <Item, Arg = void>(
   read: (db: Db, arg: Arg, offset: number) => Promise<Page<Item>>,
 ) => ({
-  ...reading((db, { queryArg, pageParam }: { queryArg: Arg; pageParam: number }) =>
+  ...createReadEndpoint((db, { queryArg, pageParam }: { queryArg: Arg; pageParam: number }) =>
     read(db, queryArg, pageParam),
   ),
   infiniteQueryOptions: {

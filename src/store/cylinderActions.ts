@@ -13,7 +13,7 @@ import {
 import type { Journal } from '../services/journal';
 import { Refused, type Refusal } from '../services/refusal';
 import type { Service } from '../services/service';
-import { api, asking, reading, saving } from './api';
+import { api, createJournalEndpoint, createReadEndpoint, createSaveEndpoint } from './api';
 
 const SERVICES = {
   weigh: weighCylinder,
@@ -64,8 +64,8 @@ async function preview<Action extends CylinderAction>(
 export const { useActionPreviewQuery, useSaveActionMutation, useRecipientsQuery } =
   api.injectEndpoints({
     endpoints: build => ({
-      actionPreview: build.query(asking(preview<CylinderAction>)),
-      saveAction: build.mutation(saving(save<CylinderAction>)),
-      recipients: build.query(reading(listRecipients)),
+      actionPreview: build.query(createJournalEndpoint(preview<CylinderAction>)),
+      saveAction: build.mutation(createSaveEndpoint(save<CylinderAction>)),
+      recipients: build.query(createReadEndpoint(listRecipients)),
     }),
   });

@@ -9,7 +9,13 @@ import {
 import { listCylinderUsage } from '../database/cylinderUsage';
 import { editCylinder, tagCylinder } from '../services/cylinders';
 import { generateTags } from '../services/tags';
-import { api, paging, reading, running, saving } from './api';
+import {
+  api,
+  createPagedEndpoint,
+  createReadEndpoint,
+  createUntaggedEndpoint,
+  createSaveEndpoint,
+} from './api';
 
 export const {
   useCylindersInfiniteQuery,
@@ -24,15 +30,15 @@ export const {
   useEditCylinderMutation,
 } = api.injectEndpoints({
   endpoints: build => ({
-    cylinders: build.infiniteQuery(paging(listCylinders)),
-    cylinderTotals: build.query(reading(totalCylinders)),
-    cylinderFilterChoices: build.query(reading(readFilterChoices)),
-    cylinder: build.query(reading(readCylinder)),
-    cylinderUsage: build.infiniteQuery(paging(listCylinderUsage)),
-    cylindersByTag: build.query(reading(findByTag)),
-    truckNames: build.query(reading(listTruckNames)),
-    generateTags: build.mutation(running(generateTags)),
-    tagCylinder: build.mutation(saving(tagCylinder)),
-    editCylinder: build.mutation(saving(editCylinder)),
+    cylinders: build.infiniteQuery(createPagedEndpoint(listCylinders)),
+    cylinderTotals: build.query(createReadEndpoint(totalCylinders)),
+    cylinderFilterChoices: build.query(createReadEndpoint(readFilterChoices)),
+    cylinder: build.query(createReadEndpoint(readCylinder)),
+    cylinderUsage: build.infiniteQuery(createPagedEndpoint(listCylinderUsage)),
+    cylindersByTag: build.query(createReadEndpoint(findByTag)),
+    truckNames: build.query(createReadEndpoint(listTruckNames)),
+    generateTags: build.mutation(createUntaggedEndpoint(generateTags)),
+    tagCylinder: build.mutation(createSaveEndpoint(tagCylinder)),
+    editCylinder: build.mutation(createSaveEndpoint(editCylinder)),
   }),
 });

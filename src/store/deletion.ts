@@ -1,11 +1,11 @@
 import { deleteRecord, restoreRecord } from '../services/deletion';
-import { api, asking, saving } from './api';
+import { api, createJournalEndpoint, createSaveEndpoint } from './api';
 
 export const { useDeletionPreviewQuery, useDeleteRecordMutation, useRestoreRecordMutation } =
   api.injectEndpoints({
     endpoints: build => ({
-      deletionPreview: build.query(asking(deleteRecord.preview)),
-      deleteRecord: build.mutation(saving(deleteRecord)),
-      restoreRecord: build.mutation(saving(restoreRecord)),
+      deletionPreview: build.query(createJournalEndpoint(deleteRecord.preview)),
+      deleteRecord: build.mutation(createSaveEndpoint(deleteRecord)),
+      restoreRecord: build.mutation(createSaveEndpoint(restoreRecord)),
     }),
   });

@@ -5,7 +5,7 @@ import {
   totalPurchases,
 } from '../database/purchases';
 import { receiveStock } from '../services/deliveries';
-import { api, paging, reading, saving } from './api';
+import { api, createPagedEndpoint, createReadEndpoint, createSaveEndpoint } from './api';
 
 export const {
   usePurchasesInfiniteQuery,
@@ -15,10 +15,10 @@ export const {
   useReceiveStockMutation,
 } = api.injectEndpoints({
   endpoints: build => ({
-    purchases: build.infiniteQuery(paging(listPurchases)),
-    purchaseTotals: build.query(reading(totalPurchases)),
-    purchase: build.query(reading(readPurchase)),
-    purchaseLines: build.infiniteQuery(paging(listPurchaseLines)),
-    receiveStock: build.mutation(saving(receiveStock)),
+    purchases: build.infiniteQuery(createPagedEndpoint(listPurchases)),
+    purchaseTotals: build.query(createReadEndpoint(totalPurchases)),
+    purchase: build.query(createReadEndpoint(readPurchase)),
+    purchaseLines: build.infiniteQuery(createPagedEndpoint(listPurchaseLines)),
+    receiveStock: build.mutation(createSaveEndpoint(receiveStock)),
   }),
 });

@@ -1,7 +1,13 @@
 import { listEntries, readEntryDetail } from '../database/entries';
 import { correctEntry } from '../services/corrections';
 import { voidEntry } from '../services/voids';
-import { api, paging, createPreviewEndpoint, reading, saving } from './api';
+import {
+  api,
+  createPagedEndpoint,
+  createPreviewEndpoint,
+  createReadEndpoint,
+  createSaveEndpoint,
+} from './api';
 
 export const {
   useEntriesInfiniteQuery,
@@ -12,11 +18,11 @@ export const {
   useCorrectEntryMutation,
 } = api.injectEndpoints({
   endpoints: build => ({
-    entries: build.infiniteQuery(paging(listEntries)),
-    entry: build.query(reading(readEntryDetail)),
+    entries: build.infiniteQuery(createPagedEndpoint(listEntries)),
+    entry: build.query(createReadEndpoint(readEntryDetail)),
     voidEntryPreview: build.query(createPreviewEndpoint(voidEntry.preview)),
-    voidEntry: build.mutation(saving(voidEntry)),
+    voidEntry: build.mutation(createSaveEndpoint(voidEntry)),
     correctionPreview: build.query(createPreviewEndpoint(correctEntry.preview)),
-    correctEntry: build.mutation(saving(correctEntry)),
+    correctEntry: build.mutation(createSaveEndpoint(correctEntry)),
   }),
 });

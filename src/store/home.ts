@@ -2,22 +2,24 @@ import { listAlerts } from '../database/alerts';
 import { pageOf } from '../database/fragments';
 import { readOverview } from '../database/overview';
 import type { Day } from '../domain/calendar';
-import { api, paging, reading } from './api';
+import { api, createPagedEndpoint, createReadEndpoint } from './api';
 
 const WORST_SHOWN = 3;
 
 export const { useOverviewQuery, useWorstAlertsQuery, useAlertsInfiniteQuery } =
   api.injectEndpoints({
     endpoints: build => ({
-      overview: build.query(reading(readOverview)),
+      overview: build.query(createReadEndpoint(readOverview)),
       worstAlerts: build.query(
-        reading(async (db, today: Day) => {
+        createReadEndpoint(async (db, today: Day) => {
           const alerts = await listAlerts(db, today);
           return { worst: alerts.slice(0, WORST_SHOWN), count: alerts.length };
         }),
       ),
       alerts: build.infiniteQuery(
-        paging(async (db, today: Day, offset) => pageOf(await listAlerts(db, today), offset)),
+        createPagedEndpoint(async (db, today: Day, offset) =>
+          pageOf(await listAlerts(db, today), offset),
+        ),
       ),
     }),
   });

@@ -6,7 +6,7 @@ import { isUnlocked } from '../services/managerLock';
 import type { SyncEngine } from '../sync/engine';
 import { keepInSync } from '../sync/schedule';
 import type { Store } from '.';
-import { api, JOURNAL_TAGS } from './api';
+import { invalidateJournal } from './api';
 import { managerApi } from './manager';
 import { phoneSlice } from './phone';
 import { syncSlice } from './sync';
@@ -40,7 +40,7 @@ export function followLifecycle(store: Store, journal: Journal): () => void {
 export function followSync(store: Store, sync: SyncEngine, network: Network): () => void {
   const stopListening = sync.listen(event => {
     if (event === 'status') store.dispatch(syncSlice.actions.statusChanged(sync.status));
-    if (event === 'records') store.dispatch(api.util.invalidateTags([...JOURNAL_TAGS]));
+    if (event === 'records') store.dispatch(invalidateJournal());
   });
   const schedule = keepInSync(sync, network);
   const subscription = AppState.addEventListener('change', state => {

@@ -9,7 +9,13 @@ import {
   readOrderDraft,
   type OrderText,
 } from '../services/orderDraft';
-import { api, asking, reading, running, saving } from './api';
+import {
+  api,
+  createJournalEndpoint,
+  createReadEndpoint,
+  createUntaggedEndpoint,
+  createSaveEndpoint,
+} from './api';
 
 interface Origin {
   orderId?: string;
@@ -45,15 +51,14 @@ export const {
 } = api.injectEndpoints({
   endpoints: build => ({
     // Read once each time that the form opens: after that, the draft is the form's own.
-    orderFormStart: build.query({
-      ...running(async (journal, origin: Origin) => ({
+    orderFormStart: build.query(
+      createUntaggedEndpoint(async (journal, origin: Origin) => ({
         draft: await readOrderDraft(journal),
         context: await journal.database.read(db => readOrderContext(db, origin)),
       })),
-      keepUnusedDataFor: 0,
-    }),
+    ),
     lineOutlooks: build.query(
-      asking(async (journal, draft: DraftOrder) =>
+      createJournalEndpoint(async (journal, draft: DraftOrder) =>
         (await foreseeLines(journal, draft)).map((outlook, index) => ({
           ...outlook,
           line: draft.lines[index],
@@ -61,14 +66,14 @@ export const {
       ),
     ),
     scaleReading: build.query(
-      reading(
+      createReadEndpoint(
         async (db, entryId: string) =>
           (await readRecord(db, 'transactions', entryId))?.afterGrossLb,
       ),
     ),
-    orderDraft: build.query(asking(readOrderDraft)),
-    keepOrderDraft: build.mutation(running(keepOrderDraft)),
-    discardOrderDraft: build.mutation(saving(discardOrderDraft)),
-    finishOrderDraft: build.mutation(saving(finishOrderDraft)),
+    orderDraft: build.query(createJournalEndpoint(readOrderDraft)),
+    keepOrderDraft: build.mutation(createUntaggedEndpoint(keepOrderDraft)),
+    discardOrderDraft: build.mutation(createSaveEndpoint(discardOrderDraft)),
+    finishOrderDraft: build.mutation(createSaveEndpoint(finishOrderDraft)),
   }),
 });

@@ -1,7 +1,13 @@
 import { countOrders, listOrders, readOrderDetail } from '../database/orders';
 import { continueOrder, editOrderNotes } from '../services/orders';
 import { voidOrder } from '../services/voids';
-import { api, paging, createPreviewEndpoint, reading, saving } from './api';
+import {
+  api,
+  createPagedEndpoint,
+  createPreviewEndpoint,
+  createReadEndpoint,
+  createSaveEndpoint,
+} from './api';
 
 export const {
   useOrdersInfiniteQuery,
@@ -13,14 +19,16 @@ export const {
   useVoidOrderMutation,
 } = api.injectEndpoints({
   endpoints: build => ({
-    orders: build.infiniteQuery(paging(listOrders)),
-    orderCount: build.query(reading(countOrders)),
-    orderDetail: build.query(reading(readOrderDetail)),
+    orders: build.infiniteQuery(createPagedEndpoint(listOrders)),
+    orderCount: build.query(createReadEndpoint(countOrders)),
+    orderDetail: build.query(createReadEndpoint(readOrderDetail)),
     closeOrder: build.mutation(
-      saving((journal, orderId: string) => continueOrder(journal, { orderId, lines: [] })),
+      createSaveEndpoint((journal, orderId: string) =>
+        continueOrder(journal, { orderId, lines: [] }),
+      ),
     ),
-    editOrderNotes: build.mutation(saving(editOrderNotes)),
+    editOrderNotes: build.mutation(createSaveEndpoint(editOrderNotes)),
     voidOrderPreview: build.query(createPreviewEndpoint(voidOrder.preview)),
-    voidOrder: build.mutation(saving(voidOrder)),
+    voidOrder: build.mutation(createSaveEndpoint(voidOrder)),
   }),
 });

@@ -2,11 +2,13 @@ import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import { dayOf, type Day } from '../domain/calendar';
 import type { Journal } from '../services/journal';
 import { DEFAULT_PREFERENCES, savePreferences } from '../services/preferences';
-import { api, running } from './api';
+import { api, createUntaggedEndpoint } from './api';
 import { useAppSelector } from './useStore';
 
 const preferencesApi = api.injectEndpoints({
-  endpoints: build => ({ savePreferences: build.mutation(running(savePreferences)) }),
+  endpoints: build => ({
+    savePreferences: build.mutation(createUntaggedEndpoint(savePreferences)),
+  }),
 });
 
 export const { useSavePreferencesMutation } = preferencesApi;

@@ -2,7 +2,7 @@ import { listGasStock } from '../database/gasStock';
 import { listRefrigerants } from '../database/refrigerants';
 import { listHoldings, listMonthsOfUse, readGasBalance } from '../database/refrigerantUse';
 import { addRefrigerant, editRefrigerant } from '../services/refrigerants';
-import { api, reading, saving } from './api';
+import { api, createReadEndpoint, createSaveEndpoint } from './api';
 
 export const {
   useRefrigerantsQuery,
@@ -14,12 +14,12 @@ export const {
   useEditRefrigerantMutation,
 } = api.injectEndpoints({
   endpoints: build => ({
-    refrigerants: build.query(reading(listRefrigerants)),
-    gasStock: build.query(reading(listGasStock)),
-    holdings: build.query(reading(listHoldings)),
-    monthsOfUse: build.query(reading(listMonthsOfUse)),
-    gasBalance: build.query(reading(readGasBalance)),
-    addRefrigerant: build.mutation(saving(addRefrigerant)),
-    editRefrigerant: build.mutation(saving(editRefrigerant)),
+    refrigerants: build.query(createReadEndpoint(listRefrigerants)),
+    gasStock: build.query(createReadEndpoint(listGasStock)),
+    holdings: build.query(createReadEndpoint(listHoldings)),
+    monthsOfUse: build.query(createReadEndpoint(listMonthsOfUse)),
+    gasBalance: build.query(createReadEndpoint(readGasBalance)),
+    addRefrigerant: build.mutation(createSaveEndpoint(addRefrigerant)),
+    editRefrigerant: build.mutation(createSaveEndpoint(editRefrigerant)),
   }),
 });

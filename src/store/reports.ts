@@ -9,7 +9,7 @@ import { readUsageBySite } from '../database/reports/siteUsage';
 import type { Platform } from '../platform';
 import { ledgerFile } from '../services/exports/ledgerFile';
 import { reportFile, type ReportName } from '../services/exports/reportFiles';
-import { api, reading, running } from './api';
+import { api, createReadEndpoint, createUntaggedEndpoint } from './api';
 
 interface ReportExport extends Pick<Platform, 'shareFile'> {
   report: ReportName;
@@ -32,20 +32,20 @@ export const {
   useExportLedgerMutation,
 } = api.injectEndpoints({
   endpoints: build => ({
-    reportHeadlines: build.query(reading(readHeadlines)),
-    complianceReport: build.query(reading(readCompliance)),
-    usageReport: build.query(reading(readUsageBySite)),
-    leakReport: build.query(reading(readLeaks)),
-    inventoryReport: build.query(reading(readInventory)),
-    revenueReport: build.query(reading(readRevenue)),
-    rentalReport: build.query(reading(readRentals)),
+    reportHeadlines: build.query(createReadEndpoint(readHeadlines)),
+    complianceReport: build.query(createReadEndpoint(readCompliance)),
+    usageReport: build.query(createReadEndpoint(readUsageBySite)),
+    leakReport: build.query(createReadEndpoint(readLeaks)),
+    inventoryReport: build.query(createReadEndpoint(readInventory)),
+    revenueReport: build.query(createReadEndpoint(readRevenue)),
+    rentalReport: build.query(createReadEndpoint(readRentals)),
     exportReport: build.mutation(
-      running((journal, { report, period, shareFile }: ReportExport) =>
+      createUntaggedEndpoint((journal, { report, period, shareFile }: ReportExport) =>
         shareFile(reportFile(journal, report, period)),
       ),
     ),
     exportLedger: build.mutation(
-      running((journal, { onProgress, shareFile }: LedgerExport) =>
+      createUntaggedEndpoint((journal, { onProgress, shareFile }: LedgerExport) =>
         shareFile(ledgerFile(journal, onProgress)),
       ),
     ),

@@ -1,10 +1,10 @@
 import { readSetting } from '../database/settings';
 import { setCompanyName } from '../services/settings';
-import { api, reading, saving } from './api';
+import { api, createReadEndpoint, createSaveEndpoint } from './api';
 
 export const { useCompanyNameQuery, useSetCompanyNameMutation } = api.injectEndpoints({
   endpoints: build => ({
-    companyName: build.query(reading(db => readSetting(db, 'companyName'))),
-    setCompanyName: build.mutation(saving(setCompanyName)),
+    companyName: build.query(createReadEndpoint(db => readSetting(db, 'companyName'))),
+    setCompanyName: build.mutation(createSaveEndpoint(setCompanyName)),
   }),
 });

@@ -1,11 +1,18 @@
 import { listEquipment, listEquipmentUsage, readEquipment } from '../database/equipment';
-import { countSites, listRecentSites, listSites, readSite } from '../database/sites';
+import {
+  countSites,
+  listRecentSites,
+  listSiteRecords,
+  listSites,
+  readSite,
+} from '../database/sites';
 import { readUsage } from '../database/usage';
 import { addEquipment, addSite, editEquipment, editSite } from '../services/sites';
-import { api, paging, reading, saving } from './api';
+import { api, createPagedEndpoint, createReadEndpoint, createSaveEndpoint } from './api';
 
 export const {
   useSitesInfiniteQuery,
+  useSiteRecordsInfiniteQuery,
   useSiteCountQuery,
   useRecentSitesQuery,
   useSiteQuery,
@@ -20,17 +27,18 @@ export const {
   useEditEquipmentMutation,
 } = api.injectEndpoints({
   endpoints: build => ({
-    sites: build.infiniteQuery(paging(listSites)),
-    siteCount: build.query(reading(countSites)),
-    recentSites: build.query(reading(listRecentSites)),
-    site: build.query(reading(readSite)),
-    siteEquipment: build.query(reading(listEquipment)),
-    equipment: build.query(reading(readEquipment)),
-    equipmentUsage: build.query(reading(listEquipmentUsage)),
-    workplaceUsage: build.query(reading(readUsage)),
-    addSite: build.mutation(saving(addSite)),
-    editSite: build.mutation(saving(editSite)),
-    addEquipment: build.mutation(saving(addEquipment)),
-    editEquipment: build.mutation(saving(editEquipment)),
+    sites: build.infiniteQuery(createPagedEndpoint(listSites)),
+    siteRecords: build.infiniteQuery(createPagedEndpoint(listSiteRecords)),
+    siteCount: build.query(createReadEndpoint(countSites)),
+    recentSites: build.query(createReadEndpoint(listRecentSites)),
+    site: build.query(createReadEndpoint(readSite)),
+    siteEquipment: build.query(createReadEndpoint(listEquipment)),
+    equipment: build.query(createReadEndpoint(readEquipment)),
+    equipmentUsage: build.query(createReadEndpoint(listEquipmentUsage)),
+    workplaceUsage: build.query(createReadEndpoint(readUsage)),
+    addSite: build.mutation(createSaveEndpoint(addSite)),
+    editSite: build.mutation(createSaveEndpoint(editSite)),
+    addEquipment: build.mutation(createSaveEndpoint(addEquipment)),
+    editEquipment: build.mutation(createSaveEndpoint(editEquipment)),
   }),
 });

@@ -5,7 +5,7 @@ import {
   readSupplierAccount,
 } from '../database/suppliers';
 import { addSupplier, editSupplier } from '../services/suppliers';
-import { api, paging, reading, saving } from './api';
+import { api, createPagedEndpoint, createReadEndpoint, createSaveEndpoint } from './api';
 
 export const {
   useSuppliersQuery,
@@ -16,11 +16,11 @@ export const {
   useEditSupplierMutation,
 } = api.injectEndpoints({
   endpoints: build => ({
-    suppliers: build.query(reading(listSuppliers)),
-    supplierAccounts: build.infiniteQuery(paging(listSupplierAccounts)),
-    supplierAccount: build.query(reading(readSupplierAccount)),
-    outstanding: build.infiniteQuery(paging(listOutstanding)),
-    addSupplier: build.mutation(saving(addSupplier)),
-    editSupplier: build.mutation(saving(editSupplier)),
+    suppliers: build.query(createReadEndpoint(listSuppliers)),
+    supplierAccounts: build.infiniteQuery(createPagedEndpoint(listSupplierAccounts)),
+    supplierAccount: build.query(createReadEndpoint(readSupplierAccount)),
+    outstanding: build.infiniteQuery(createPagedEndpoint(listOutstanding)),
+    addSupplier: build.mutation(createSaveEndpoint(addSupplier)),
+    editSupplier: build.mutation(createSaveEndpoint(editSupplier)),
   }),
 });

@@ -2,7 +2,7 @@ import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import { listRejected, type RejectedChange } from '../database/pending';
 import type { JoinRequest } from '../sync/join';
 import { ALONE, type SyncStatus } from '../sync/status';
-import { api, endpointOf, reading } from './api';
+import { api, createEndpoint, createReadEndpoint } from './api';
 import { useAppSelector } from './useStore';
 
 export const syncSlice = createSlice({
@@ -17,18 +17,15 @@ export const { useSyncNowMutation, useJoinCompanyMutation, useRejectedChangesQue
   api.injectEndpoints({
     endpoints: build => ({
       syncNow: build.mutation(
-        endpointOf<SyncStatus>(async ({ sync }) => {
+        createEndpoint<SyncStatus>(async ({ sync }) => {
           await sync.syncEverything();
           return sync.status;
         }),
       ),
       joinCompany: build.mutation(
-        endpointOf(({ sync }, request: JoinRequest) => sync.join(request)),
+        createEndpoint(({ sync }, request: JoinRequest) => sync.join(request)),
       ),
-      /** Asked with how many there are, so that it reads again when that changes. */
-      rejectedChanges: build.query({
-        ...reading<RejectedChange[], number>(listRejected),
-        keepUnusedDataFor: 0,
-      }),
+      /** The argument is the rejected count, so the query runs again when that count changes. */
+      rejectedChanges: build.query(createReadEndpoint<RejectedChange[], number>(listRejected)),
     }),
   });

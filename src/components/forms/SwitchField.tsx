@@ -6,21 +6,13 @@ import { Text } from '../Text';
 import { Field } from './Field';
 import { useField, type FieldProps } from './useField';
 
-interface SwitchFieldProps<Typed extends FieldValues> extends FieldProps<Typed> {
-  /** Replaces the message of the field's error. */
-  errorText?: string;
-}
-
 /** The whole row is the touch target, because the native `Switch` is too small to press in gloves. */
-export function SwitchField<Typed extends FieldValues>({
-  errorText,
-  ...props
-}: SwitchFieldProps<Typed>) {
+export function SwitchField<Typed extends FieldValues>(props: FieldProps<Typed>) {
   const styles = useStyles();
   const { value: on, onChange, frame } = useField<boolean, Typed>(props);
   const { label, hint, error } = frame;
   return (
-    <Field error={error && (errorText ?? error)}>
+    <Field error={error}>
       <Touchable
         role="switch"
         aria-label={label}

@@ -1,4 +1,4 @@
-import { useEffect, useMemo, useRef, type ReactElement, type ReactNode } from 'react';
+import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 import type { Page } from '../../database/fragments';
 import { t } from '../../i18n';
@@ -37,12 +37,10 @@ export function PagedList<Item extends { id: string }>(props: PagedListProps<Ite
   const { query, renderRow, controls, header, none, onClear } = props;
   const { data } = query;
   const items = useMemo(() => itemsOf({ data }), [data]);
-  const list = useRef<FlatList<Item>>(null);
-  // Another search, filter or sort starts from its first row.
-  const question = JSON.stringify(query.originalArgs);
-  useEffect(() => {
-    list.current?.scrollToOffset({ offset: 0, animated: false });
-  }, [question]);
+  // Remounting for the results of new arguments resets the scroll offset and the render window.
+  const serializedArgs = JSON.stringify(query.originalArgs);
+  const [listKey, setListKey] = useState(serializedArgs);
+  if (!query.isFetching && listKey !== serializedArgs) setListKey(serializedArgs);
 
   const empty: BlankSlateProps = onClear
     ? {
@@ -59,7 +57,7 @@ export function PagedList<Item extends { id: string }>(props: PagedListProps<Ite
       <Loaded query={query}>
         {() => (
           <FlatList
-            ref={list}
+            key={listKey}
             data={items}
             renderItem={({ item }) => renderRow(item)}
             ItemSeparatorComponent={Hairline}
@@ -71,6 +69,7 @@ export function PagedList<Item extends { id: string }>(props: PagedListProps<Ite
             onEndReachedThreshold={1}
             windowSize={5}
             keyboardShouldPersistTaps="handled"
+            keyboardDismissMode="on-drag"
             contentContainerStyle={styles.rows}
           />
         )}

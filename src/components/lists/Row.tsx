@@ -69,7 +69,9 @@ export function Row({
       {content}
     </Touchable>
   ) : (
-    <View style={styles.row}>{content}</View>
+    <View accessible style={styles.row}>
+      {content}
+    </View>
   );
 }
 

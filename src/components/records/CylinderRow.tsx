@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import type { CylinderView } from '../../database/cylinders';
 import { alertsOf } from '../../domain/alerts';
 import { fillLevel } from '../../domain/fill';
@@ -50,7 +51,7 @@ export function CylinderPicture({ cylinder, height }: { cylinder: Drawn; height?
 }
 
 /** A press opens the cylinder, unless `onPress` says otherwise. */
-export function CylinderRow({
+export const CylinderRow = memo(function CylinderRow({
   cylinder,
   onPress,
 }: {
@@ -76,4 +77,4 @@ export function CylinderRow({
       onPress={onPress ?? (() => navigation.navigate('Cylinder', { cylinderId: cylinder.id }))}
     />
   );
-}
+});

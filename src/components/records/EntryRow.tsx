@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import type { EntryView } from '../../database/entries';
 import { formatWeightChange } from '../../domain/weight';
 import { t } from '../../i18n';
@@ -40,7 +41,13 @@ export function EntryBadges({ entry }: { entry: EntryView }) {
 }
 
 /** One ledger entry: on a cylinder's timeline with its running balance, or in a site's history. */
-export function EntryRow({ entry, seenFrom }: { entry: EntryView; seenFrom: 'cylinder' | 'site' }) {
+export const EntryRow = memo(function EntryRow({
+  entry,
+  seenFrom,
+}: {
+  entry: EntryView;
+  seenFrom: 'cylinder' | 'site';
+}) {
   const navigation = useAppNavigation();
   const { netLb } = entry;
   const struck = isStruck(entry);
@@ -85,4 +92,4 @@ export function EntryRow({ entry, seenFrom }: { entry: EntryView; seenFrom: 'cyl
       onPress={() => navigation.navigate('Entry', { entryId: entry.id })}
     />
   );
-}
+});

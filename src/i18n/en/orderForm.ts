@@ -66,7 +66,6 @@ export const orderForm = {
       'The DOT test on {{tag}} expired on {{date, day}}. It must be retested before it is filled.',
     confirmExpired: 'It was filled anyway',
     confirmExpiredHint: 'The journal records what happened',
-    confirmExpiredError: 'Turn this on to save, or use another cylinder.',
     beforeTagging: 'This is dated before {{tag}} was tagged, so it changes today’s balance too.',
     lighter:
       'Before is {{lb, lb}} less than the book. The scale counts, and the difference will show as unaccounted.',

@@ -42,8 +42,7 @@ export const refusals = {
     'A charge makes the cylinder lighter, but {{afterGrossLb, weight}} is more than {{beforeGrossLb, weight}}. Are the weights swapped?',
   swapped_recover:
     'A recovery makes the cylinder heavier, but {{afterGrossLb, weight}} is less than {{beforeGrossLb, weight}}. Are the weights swapped?',
-  dotExpired:
-    'The DOT test on {{tag}} expired on {{date, day}}. Confirm that it was filled anyway.',
+  dotExpired: 'Turn this on to save, or use another cylinder.',
   equipmentTakesOtherGas: '{{name}} takes {{heldGas}}, and this line is {{gas}}.',
 
   alreadyVoided: 'This has already been voided.',

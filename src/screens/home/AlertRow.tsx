@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { IconDisc, type IconName } from '../../components/Icon';
 import { Row } from '../../components/lists/Row';
 import type { CylinderAlert } from '../../database/alerts';
@@ -37,7 +38,7 @@ function particulars({ kind, cylinder }: CylinderAlert): (string | null)[] {
   return [contents, locationName(cylinder)];
 }
 
-export function AlertRow({ alert }: { alert: CylinderAlert }) {
+export const AlertRow = memo(function AlertRow({ alert }: { alert: CylinderAlert }) {
   const navigation = useAppNavigation();
   return (
     <Row
@@ -47,4 +48,4 @@ export function AlertRow({ alert }: { alert: CylinderAlert }) {
       onPress={() => navigation.navigate('Cylinder', { cylinderId: alert.cylinder.id })}
     />
   );
-}
+});

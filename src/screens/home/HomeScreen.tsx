@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/buttons/Button';
 import { Tiles } from '../../components/buttons/Tiles';
@@ -30,7 +31,7 @@ const DESTINATIONS = [
   ['Settings', 'cog-outline'],
 ] as const;
 
-const statsOf = ({ stockLb, recoveredLb, cylinders }: Overview) => [
+const buildStats = ({ stockLb, recoveredLb, cylinders }: Overview) => [
   { value: formatWeight(stockLb), label: t('home.stats.stock') },
   { value: formatWeight(recoveredLb), label: t('home.stats.recovered') },
   {
@@ -60,6 +61,26 @@ function Masthead() {
   );
 }
 
+const HomeBody = memo(function HomeBody({ overview }: { overview: Overview }) {
+  const navigation = useAppNavigation();
+  return (
+    <ScrollBody>
+      <ResumeOrder />
+      {overview.hasCylinders && <StatStrip stats={buildStats(overview)} />}
+      <FirstSteps {...overview} />
+      {overview.hasCylinders && <AlertsSection />}
+      {(overview.hasCylinders || overview.hasSites) && <OpenOrdersSection />}
+      <Tiles
+        tiles={DESTINATIONS.map(([route, icon]) => ({
+          icon,
+          title: t(`home.go.${route}`),
+          onPress: () => navigation.navigate(route),
+        }))}
+      />
+    </ScrollBody>
+  );
+});
+
 export function HomeScreen() {
   const navigation = useAppNavigation();
   const footer = (
@@ -78,24 +99,7 @@ export function HomeScreen() {
   );
   return (
     <Screen header={<Masthead />} footer={footer}>
-      <Loaded query={useOverviewQuery()}>
-        {overview => (
-          <ScrollBody>
-            <ResumeOrder />
-            {overview.hasCylinders && <StatStrip stats={statsOf(overview)} />}
-            <FirstSteps {...overview} />
-            {overview.hasCylinders && <AlertsSection />}
-            {(overview.hasCylinders || overview.hasSites) && <OpenOrdersSection />}
-            <Tiles
-              tiles={DESTINATIONS.map(([route, icon]) => ({
-                icon,
-                title: t(`home.go.${route}`),
-                onPress: () => navigation.navigate(route),
-              }))}
-            />
-          </ScrollBody>
-        )}
-      </Loaded>
+      <Loaded query={useOverviewQuery()}>{overview => <HomeBody overview={overview} />}</Loaded>
     </Screen>
   );
 }

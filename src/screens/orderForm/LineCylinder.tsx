@@ -132,7 +132,6 @@ export function LineCylinder(props: LineCylinderProps) {
             name={`lines.${index}.confirmExpired`}
             label={t('orderForm.notice.confirmExpired')}
             hint={t('orderForm.notice.confirmExpiredHint')}
-            errorText={t('orderForm.notice.confirmExpiredError')}
           />
         </>
       )}

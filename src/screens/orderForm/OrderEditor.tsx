@@ -9,12 +9,13 @@ import { Card } from '../../components/layout';
 import { Notice, NoticeAction } from '../../components/Notice';
 import { t } from '../../i18n';
 import type { OrderText } from '../../services/orderDraft';
+import { TRIGGER_ONLY } from '../../store/api';
 import { useDiscardOrderDraftMutation, useKeepOrderDraftMutation } from '../../store/orderForm';
 import { usePreferences, useToday } from '../../store/phone';
 import { useEquipmentQuery } from '../../store/sites';
 import { LineCard } from './LineCard';
 import { OrderHeader } from './OrderHeader';
-import { orderRule } from './orderRules';
+import { getOrderSchema } from './orderRules';
 import { holdsWork, newLine } from './orderText';
 import { OrderTotal } from './OrderTotal';
 import { useLines } from './useLines';
@@ -23,7 +24,7 @@ import { useWorkplace } from './useWorkplace';
 
 /** Stores every change at once, since a phone gives no warning before it kills an app. */
 function useKeptDraft(text: OrderText) {
-  const [keep] = useKeepOrderDraftMutation({ selectFromResult: () => ({}) });
+  const [keep] = useKeepOrderDraftMutation(TRIGGER_ONLY);
   const [discard] = useDiscardOrderDraftMutation();
   const isKept = useRef(false);
   useEffect(() => {
@@ -36,7 +37,7 @@ function useKeptDraft(text: OrderText) {
 
 export function OrderEditor({ initialValues }: { initialValues: OrderText }) {
   const { measureBy } = usePreferences();
-  const form = useZodForm(orderRule(useToday()), initialValues);
+  const form = useZodForm(getOrderSchema(useToday()), initialValues);
   const { control } = form;
   const { append, remove } = useFieldArray({ control, name: 'lines' });
   const text = useWatch({ control, compute: (typed: OrderText) => typed });

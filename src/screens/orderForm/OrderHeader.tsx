@@ -16,12 +16,12 @@ import type { OrderText } from '../../services/orderDraft';
 import { usePreferences, useToday } from '../../store/phone';
 import { useSiteQuery } from '../../store/sites';
 import { chargeSummary } from '../sites/EquipmentPicker';
-import { whenRule } from './orderRules';
+import { getDateTimeSchema } from './orderRules';
 import type { useWorkplace } from './useWorkplace';
 
 /** "Today, Jan 7", or "Jan 5 · 2:30 PM". */
 function whenWords(text: OrderText, today: Day): string {
-  const when = whenRule(today).safeParse(text).data;
+  const when = getDateTimeSchema(today).safeParse(text).data;
   if (!when) return t('orderForm.header.when');
   const day = dayName(when.date, today);
   const isNamed = when.date >= shiftDay(today, -1);

@@ -1,3 +1,4 @@
+import { lruMemoize } from '@reduxjs/toolkit';
 import { z } from 'zod';
 import { textRule, weightRule } from '../../components/forms/fieldRules';
 import { whenRules } from '../../components/forms/WhenFields';
@@ -42,10 +43,11 @@ const lineRule = z
   })
   .transform(draftLineOf);
 
-export const whenRule = (today: Day) => z.object(whenRules(today));
+// Memoized because the form asks for its schemas on every keystroke, and Zod compiles each new one.
+export const getDateTimeSchema = lruMemoize((today: Day) => z.object(whenRules(today)));
 
-export const orderRule = (today: Day) =>
-  whenRule(today).extend({
+export const getOrderSchema = lruMemoize((today: Day) =>
+  getDateTimeSchema(today).extend({
     id: z.string(),
     journalId: z.string().optional(),
     orderId: z.string().nullable(),
@@ -62,4 +64,5 @@ export const orderRule = (today: Day) =>
           cylinderId && measure ? { ...line, cylinderId, measure } : [],
         ),
       ),
-  });
+  }),
+);

@@ -5,7 +5,7 @@ import type { LineOutlook } from '../../services/lineOutlook';
 import type { LineText, OrderText } from '../../services/orderDraft';
 import { useLineOutlooksQuery } from '../../store/orderForm';
 import { useToday } from '../../store/phone';
-import { draftLineOf, whenRule } from './orderRules';
+import { draftLineOf, getDateTimeSchema } from './orderRules';
 
 export interface Line {
   index: number;
@@ -26,7 +26,10 @@ export interface LineProps extends Line {
 /** The last date and time that could be read, so that the lines hold still while one is retyped. */
 function useWhen({ date, time }: OrderText): When {
   const today = useToday();
-  const typed = useMemo(() => whenRule(today).safeParse({ date, time }).data, [today, date, time]);
+  const typed = useMemo(
+    () => getDateTimeSchema(today).safeParse({ date, time }).data,
+    [today, date, time],
+  );
   const [last, setLast] = useState(typed);
   if (typed && typed !== last) setLast(typed);
   return typed ?? last ?? {};

@@ -7,12 +7,13 @@ import { t } from '../../i18n';
 import { useAppNavigation } from '../../routes';
 import type { OrderText } from '../../services/orderDraft';
 import type { Refusal } from '../../services/refusal';
+import { TRIGGER_ONLY } from '../../store/api';
 import { useFinishOrderDraftMutation } from '../../store/orderForm';
 import { useOrderDetailQuery } from '../../store/orders';
-import type { orderRule } from './orderRules';
+import type { getOrderSchema } from './orderRules';
 import { holdsWork } from './orderText';
 
-type OrderForm = Form<OrderText, z.output<ReturnType<typeof orderRule>>>;
+type OrderForm = Form<OrderText, z.output<ReturnType<typeof getOrderSchema>>>;
 
 /** Goes back to the site if the order began there, and otherwise puts the site in the form's place. */
 function useReturnToSite() {
@@ -37,7 +38,7 @@ function lineRefusedBy(refusal: Refusal | null) {
 
 export function useOrderSave(form: OrderForm, text: OrderText) {
   const returnToSite = useReturnToSite();
-  const [finish] = useFinishOrderDraftMutation();
+  const [finish] = useFinishOrderDraftMutation(TRIGGER_ONLY);
   const continued = useOrderDetailQuery(text.orderId ?? skipToken).data;
   // Another phone may close the order meanwhile, and the gas has flowed all the same.
   const isNoLongerOpen = !!continued && continued.status !== 'open';

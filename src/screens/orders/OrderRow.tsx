@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { Badge } from '../../components/Badge';
 import { IconDisc, type IconName } from '../../components/Icon';
 import { Row } from '../../components/lists/Row';
@@ -26,7 +27,7 @@ interface OrderRowProps {
   seenFrom: 'log' | 'site' | 'home';
 }
 
-export function OrderRow({ order, seenFrom }: OrderRowProps) {
+export const OrderRow = memo(function OrderRow({ order, seenFrom }: OrderRowProps) {
   const navigation = useAppNavigation();
   const { status, equipmentName, technician, lineCount: count } = order;
   const siteName = formatSiteName(order.siteName);
@@ -61,4 +62,4 @@ export function OrderRow({ order, seenFrom }: OrderRowProps) {
       trailing={usageFigure(order)}
     />
   );
-}
+});

@@ -7,6 +7,7 @@ import { Text } from '../../components/Text';
 import { showToast } from '../../components/toast';
 import type { CylinderView } from '../../database/cylinders';
 import { t } from '../../i18n';
+import { TRIGGER_ONLY } from '../../store/api';
 import { useLazyCylindersByTagQuery } from '../../store/cylinders';
 import { useScanCode } from './ScanSheet';
 
@@ -32,7 +33,7 @@ function WhichCylinderSheet({
 /** The cylinder that has a tag, asking which if two do. Null when none has, undefined on a cancel. */
 export function useFindCylinder() {
   const openSheet = useOpenSheet();
-  const [findByTag] = useLazyCylindersByTagQuery();
+  const [findByTag] = useLazyCylindersByTagQuery(TRIGGER_ONLY);
   return async (tag: string): Promise<CylinderView | null | undefined> => {
     const { data: found = [], isError } = await findByTag(tag);
     if (isError) return void showToast('why', t('common.loadFailed.title'));

@@ -8,7 +8,7 @@ import { useOpenSheet, type SheetProps } from '../../components/sheets/SheetHost
 import type { Site } from '../../domain/records';
 import { t } from '../../i18n';
 import { usePreferences } from '../../store/phone';
-import { useRecentSitesQuery, useSitesInfiniteQuery } from '../../store/sites';
+import { useRecentSitesQuery, useSiteRecordsInfiniteQuery } from '../../store/sites';
 import { SiteSheet } from './SiteSheet';
 
 // A list no longer than this is all in sight, and needs no short cut.
@@ -17,7 +17,7 @@ const SITES_IN_SIGHT = 6;
 export function SitePicker({ close }: SheetProps<Site>) {
   const openSheet = useOpenSheet();
   const [search, setSearch] = useState('');
-  const sites = useSitesInfiniteQuery({ search });
+  const sites = useSiteRecordsInfiniteQuery({ search });
   const recent = useRecentSitesQuery(usePreferences().technician).data ?? [];
 
   const row = (site: Site, icon: 'office-building-outline' | 'history') => (

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { Badge } from '../../components/Badge';
 import { TextButton } from '../../components/buttons/TextButton';
 import { IconDisc } from '../../components/Icon';
@@ -25,7 +25,7 @@ import { usageFigure } from './Usage';
 
 const ROWS_SHOWN = 4;
 
-function EquipmentRow({ unit }: { unit: EquipmentView & Usage }) {
+const EquipmentRow = memo(function EquipmentRow({ unit }: { unit: EquipmentView & Usage }) {
   const navigation = useAppNavigation();
   return (
     <Row
@@ -37,7 +37,7 @@ function EquipmentRow({ unit }: { unit: EquipmentView & Usage }) {
       onPress={() => navigation.navigate('Equipment', { equipmentId: unit.id })}
     />
   );
-}
+});
 
 export function EquipmentSection({ site }: { site: Site }) {
   const openSheet = useOpenSheet();

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { Badge } from '../../components/Badge';
 import { Button } from '../../components/buttons/Button';
 import { Chip, ChipBar } from '../../components/buttons/Chip';
@@ -20,7 +20,7 @@ import { usageFigure } from './Usage';
 
 const UNFILTERED = { search: '', deleted: false };
 
-function SiteRow({ site }: { site: SiteSummary }) {
+const SiteRow = memo(function SiteRow({ site }: { site: SiteSummary }) {
   const navigation = useAppNavigation();
   const today = useToday();
   const visit = site.lastVisit
@@ -36,7 +36,7 @@ function SiteRow({ site }: { site: SiteSummary }) {
       onPress={() => navigation.navigate('Site', { siteId: site.id })}
     />
   );
-}
+});
 
 export function SitesScreen() {
   const navigation = useAppNavigation();

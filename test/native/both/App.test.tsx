@@ -60,6 +60,17 @@ test('scanning an unknown tag offers to tag a new cylinder', async () => {
   expect(await findByRole('button', 'Tag a new cylinder')).toBeOnTheScreen();
 });
 
+test('20 camera events for one tag navigate once', async () => {
+  await phone.tag({ tag: 'JUG-1' });
+  await renderApp(phone);
+  await pressButton('Scan');
+  await findByRole('heading', 'Scan');
+  await emitBarcode('JUG-1', 20);
+  await findByRole('heading', 'JUG-1');
+  await pressButton('Back');
+  expect(await findByRole('heading', 'Tarebook')).toBeOnTheScreen();
+});
+
 test('a journal that won’t open shows Retry, and is not wiped', async () => {
   await phone.tag();
   jest.spyOn(console, 'error').mockImplementationOnce(() => {});

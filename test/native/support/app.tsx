@@ -37,7 +37,10 @@ export const typeText = (label: string, text: string) =>
 let viewfinderProps: ViewfinderProps;
 
 /** Emits `code` from the mounted viewfinder, as the camera does for each frame that contains it. */
-export const emitBarcode = (code: string) => act(async () => viewfinderProps.onCode(code));
+export const emitBarcode = (code: string, frameCount = 1) =>
+  act(async () => {
+    for (let frame = 0; frame < frameCount; frame++) viewfinderProps.onCode(code);
+  });
 
 /** Renders the app on `phone`'s journal, with fake timers. */
 export function renderApp(phone: TestPhone) {

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { Button } from '../../../components/buttons/Button';
 import { Tiles } from '../../../components/buttons/Tiles';
 import { Split } from '../../../components/layout';
@@ -29,7 +30,7 @@ import { UsageBySite } from './UsageBySite';
 const STATS = ['grossLb', 'tareLb', 'capacityLb'] as const;
 const TILES = ['weigh', 'transfer', 'return', 'reclaim', 'empty', 'retire'] as const;
 
-type Shown = { cylinder: CylinderView };
+type CylinderProps = { cylinder: CylinderView };
 
 export function CylinderScreen({ route }: ScreenProps<'Cylinder'>) {
   const { cylinderId } = route.params;
@@ -53,12 +54,12 @@ export function CylinderScreen({ route }: ScreenProps<'Cylinder'>) {
       }
       footer={cylinder && <MainActions cylinder={cylinder} />}
     >
-      <Loaded query={query}>{loaded => <Body cylinder={loaded} />}</Loaded>
+      <Loaded query={query}>{loaded => <CylinderBody cylinder={loaded} />}</Loaded>
     </Screen>
   );
 }
 
-function Body({ cylinder }: Shown) {
+const CylinderBody = memo(function CylinderBody({ cylinder }: CylinderProps) {
   const offer = useCylinderActions(cylinder);
   const { id, tag, type, status, deleted } = cylinder;
   const record = { table: 'cylinders', id, name: tag } as const;
@@ -84,9 +85,9 @@ function Body({ cylinder }: Shown) {
       {!deleted && <DeleteButton title={t('cylinders.detail.delete')} {...record} />}
     </ScrollBody>
   );
-}
+});
 
-function RoomLeft({ cylinder: { netLb, limitLb, tareLb, status } }: Shown) {
+function RoomLeft({ cylinder: { netLb, limitLb, tareLb, status } }: CylinderProps) {
   const roomLb = limitLb - netLb;
   return (
     <LiveResult
@@ -97,7 +98,7 @@ function RoomLeft({ cylinder: { netLb, limitLb, tareLb, status } }: Shown) {
   );
 }
 
-function MainActions({ cylinder }: Shown) {
+const MainActions = memo(function MainActions({ cylinder }: CylinderProps) {
   const openSheet = useOpenSheet();
   const offer = useCylinderActions(cylinder);
   if (canComeBack(cylinder)) {
@@ -116,4 +117,4 @@ function MainActions({ cylinder }: Shown) {
       <Button {...offer('charge')} kind={isRecovery ? 'secondary' : 'primary'} />
     </Split>
   );
-}
+});

@@ -35,14 +35,13 @@ export function CylinderFilters({
   choices,
   filter,
   onChange,
-}: FilterProps & { choices: FilterChoices }) {
+}: FilterProps & { choices: FilterChoices | undefined }) {
+  const { gasIds = [], trucksAndSites = [] } = choices ?? {};
   // A value in force stays among the choices after its last cylinder has gone, so its chip still shows it.
   const gases = (useRefrigerantsQuery().data ?? []).filter(
-    ({ id }) => choices.gasIds.includes(id) || id === filter.refrigerantId,
+    ({ id }) => gasIds.includes(id) || id === filter.refrigerantId,
   );
-  const places = [everyPlaceOf('shop'), ...choices.trucksAndSites, ...AWAY].concat(
-    filter.location ?? [],
-  );
+  const places = [everyPlaceOf('shop'), ...trucksAndSites, ...AWAY].concat(filter.location ?? []);
   const locations = new Map(places.map(place => [keyOf(place), place]));
 
   function chooseLocation(key = '') {

@@ -2,7 +2,6 @@ import { useState } from 'react';
 import { Button } from '../../../components/buttons/Button';
 import { GlyphButton } from '../../../components/buttons/GlyphButton';
 import { BlankSlate } from '../../../components/lists/BlankSlate';
-import { Loaded } from '../../../components/lists/Loaded';
 import { itemsOf, PagedList } from '../../../components/lists/PagedList';
 import { SearchBox } from '../../../components/lists/SearchBox';
 import { CylinderGlyph } from '../../../components/records/CylinderGlyph';
@@ -10,7 +9,6 @@ import { CylinderRow } from '../../../components/records/CylinderRow';
 import { Screen } from '../../../components/Screen';
 import { ScrollBody } from '../../../components/ScrollBody';
 import { useOpenSheet } from '../../../components/sheets/SheetHost';
-import type { FilterChoices } from '../../../database/cylinderChoices';
 import type { CylinderFilter } from '../../../database/cylinders';
 import { t } from '../../../i18n';
 import { useAppNavigation, type ScreenProps } from '../../../routes';
@@ -23,7 +21,7 @@ import { AddCylindersSheet } from './AddCylindersSheet';
 import { CylinderFilters } from './CylinderFilters';
 import { TotalsAndSort } from './TotalsAndSort';
 
-const USUAL: CylinderFilter = { status: 'onHand', sort: 'recent' };
+const DEFAULT_FILTER: CylinderFilter = { status: 'onHand', sort: 'recent' };
 
 export function CylindersScreen({ route }: ScreenProps<'Cylinders'>) {
   const navigation = useAppNavigation();
@@ -39,15 +37,7 @@ export function CylindersScreen({ route }: ScreenProps<'Cylinders'>) {
       title={t('cylinders.list.title')}
       action={<Button compact icon="plus" title={t('common.add')} onPress={add} />}
     >
-      <Loaded query={useCylinderFilterChoicesQuery()}>
-        {choices =>
-          choices.hasCylinders ? (
-            <CylinderList choices={choices} start={route.params?.filter} />
-          ) : (
-            <NoCylindersYet />
-          )
-        }
-      </Loaded>
+      <CylinderList initialFilter={route.params?.filter} />
     </Screen>
   );
 }
@@ -69,19 +59,26 @@ function NoCylindersYet() {
   );
 }
 
-function CylinderList({ choices, start }: { choices: FilterChoices; start?: CylinderFilter }) {
+function CylinderList({ initialFilter }: { initialFilter?: CylinderFilter }) {
   const navigation = useAppNavigation();
-  const [filter, setFilter] = useState({ ...USUAL, ...start });
-  const change = (parts: CylinderFilter) => setFilter(present => ({ ...present, ...parts }));
+  const [filter, setFilter] = useState({ ...DEFAULT_FILTER, ...initialFilter });
+  const updateFilter = (patch: CylinderFilter) => setFilter(current => ({ ...current, ...patch }));
+  // Reads run in order, so `choices` has loaded by the time that the list can be empty.
+  const choices = useCylinderFilterChoicesQuery().data;
   const cylinders = useCylindersInfiniteQuery(filter);
 
   // A search for a cylinder that has gone should find it, not report that there is no such tag.
   const isNoneOnHand =
     filter.status === 'onHand' && cylinders.isSuccess && itemsOf(cylinders).length === 0;
-  const gone = useCylinderTotalsQuery({ ...filter, status: undefined }, { skip: !isNoneOnHand });
-  const count = (isNoneOnHand && gone.data?.count) || 0;
+  const anyStatusTotals = useCylinderTotalsQuery(
+    { ...filter, status: undefined },
+    { skip: !isNoneOnHand },
+  );
+  const count = (isNoneOnHand && anyStatusTotals.data?.count) || 0;
 
-  const scan = (
+  if (choices?.hasCylinders === false) return <NoCylindersYet />;
+
+  const scanButton = (
     <GlyphButton
       icon="barcode-scan"
       edge="end"
@@ -98,11 +95,11 @@ function CylinderList({ choices, start }: { choices: FilterChoices; start?: Cyli
           <SearchBox
             placeholder={t('pickers.cylinder.search')}
             value={filter.search ?? ''}
-            onChange={search => change({ search })}
-            action={scan}
+            onChange={search => updateFilter({ search })}
+            action={scanButton}
           />
-          <CylinderFilters choices={choices} filter={filter} onChange={change} />
-          <TotalsAndSort filter={filter} onChange={change} />
+          <CylinderFilters choices={choices} filter={filter} onChange={updateFilter} />
+          <TotalsAndSort filter={filter} onChange={updateFilter} />
         </>
       }
       none={{
@@ -112,10 +109,10 @@ function CylinderList({ choices, start }: { choices: FilterChoices; start?: Cyli
         action: {
           kind: 'secondary',
           title: t('cylinders.list.noneOnHand.show', { count }),
-          onPress: () => change({ status: undefined }),
+          onPress: () => updateFilter({ status: undefined }),
         },
       }}
-      onClear={count === 0 && (() => setFilter({ ...USUAL, sort: filter.sort }))}
+      onClear={count === 0 && (() => setFilter({ ...DEFAULT_FILTER, sort: filter.sort }))}
     />
   );
 }
