@@ -2,23 +2,26 @@
 import { execFileSync } from 'node:child_process';
 import { mkdirSync, rmSync, statSync } from 'node:fs';
 
-const HERMESC: Partial<Record<NodeJS.Platform, string>> = {
-  linux: 'linux64-bin/hermesc',
-  darwin: 'osx-bin/hermesc',
-  win32: 'win64-bin/hermesc.exe',
+const HERMESC_BY_HOST: Record<string, string> = {
+  'linux-x64': 'linux64-bin/hermesc',
+  'darwin-arm64': 'osx-bin/hermesc',
+  'darwin-x64': 'osx-bin/hermesc',
+  'win32-x64': 'win64-bin/hermesc.exe',
 };
 
-const hermesc = require.resolve(`hermes-compiler/hermesc/${HERMESC[process.platform]}`);
+const host = `${process.platform}-${process.arch}`;
+const hermescPath = HERMESC_BY_HOST[host];
 const reactNative = require.resolve('react-native/cli.js');
-const run = (program: string, args: string[]) => execFileSync(program, args, { stdio: 'inherit' });
+const runProgram = (program: string, args: string[]) =>
+  execFileSync(program, args, { stdio: 'inherit' });
 
 for (const os of ['android', 'ios']) {
-  const folder = `build/bundle/${os}`;
-  const [script, bytecode] = [`${folder}/index.js`, `${folder}/index.hbc`];
-  rmSync(folder, { recursive: true, force: true });
-  mkdirSync(folder, { recursive: true });
+  const outputDirectory = `build/bundle/${os}`;
+  const [script, bytecode] = [`${outputDirectory}/index.js`, `${outputDirectory}/index.hbc`];
+  rmSync(outputDirectory, { recursive: true, force: true });
+  mkdirSync(outputDirectory, { recursive: true });
 
-  run(process.execPath, [
+  runProgram(process.execPath, [
     reactNative,
     'bundle',
     `--platform=${os}`,
@@ -27,8 +30,13 @@ for (const os of ['android', 'ios']) {
     '--minify=false',
     `--bundle-output=${script}`,
     `--sourcemap-output=${script}.map`,
-    `--assets-dest=${folder}`,
+    `--assets-dest=${outputDirectory}`,
   ]);
-  run(hermesc, ['-O', '-w', '-emit-binary', '-output-source-map', '-out', bytecode, script]);
+  if (!hermescPath) {
+    console.warn(`${script} was not compiled to bytecode: Hermes has no compiler for ${host}.`);
+    continue;
+  }
+  const hermesc = require.resolve(`hermes-compiler/hermesc/${hermescPath}`);
+  runProgram(hermesc, ['-O', '-w', '-emit-binary', '-output-source-map', '-out', bytecode, script]);
   console.log(`${bytecode}: ${(statSync(bytecode).size / 1e6).toFixed(1)} MB`);
 }
