@@ -61,6 +61,13 @@ export default defineConfig(
       'react-hooks/rules-of-hooks': 'error',
       'react-hooks/exhaustive-deps': 'error',
       'react-native/no-inline-styles': 'error',
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector: 'Identifier[name=/^useLazy.*Query$/]',
+          message: 'A lazy query can resolve without its data. Use createLookupEndpoint.',
+        },
+      ],
     },
   },
   layer(['src/**'], deviceModules),

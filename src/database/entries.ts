@@ -70,8 +70,7 @@ export const listEntries = (db: Db, filter: EntryFilter, offset = 0) =>
     offset,
   );
 
-export const readEntry = (db: Db, id: string) =>
-  db.get<EntryView>(sql`${ENTRY_VIEWS} WHERE t.id = ${id}`);
+const readEntry = (db: Db, id: string) => db.get<EntryView>(sql`${ENTRY_VIEWS} WHERE t.id = ${id}`);
 
 export interface EntryDetail extends EntryView {
   /** What this entry corrects. Its void says who did that, when and why. */

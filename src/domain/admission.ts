@@ -4,7 +4,7 @@ import type { Rejection } from './wire';
 import { readWireRow } from './wireRows';
 
 /** Several times the longest real row, which is a site with its notes full. */
-export const MAX_ROW_CHARACTERS = 32_000;
+const MAX_ROW_CHARACTERS = 32_000;
 
 export interface SoundChange {
   id: string;

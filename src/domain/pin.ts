@@ -1,4 +1,4 @@
-export const PIN_DIGITS = { least: 4, most: 8 };
+const PIN_DIGITS = { least: 4, most: 8 };
 
 const FREE_TRIES = 5;
 const FIRST_WAIT_MS = 30_000;

@@ -13,6 +13,8 @@ import { termsOf } from './stays';
 /** What an action does to its cylinder, for the sheet that asks before it is saved. */
 export interface ActionOutcome {
   entryId: string;
+  /** The scale reading, for a weighing. */
+  afterGrossLb: Weight | null;
   /** The gas that goes with the action: written off, returned or sent. */
   movedLb: Weight;
   unaccountedLb: Weight;
@@ -26,7 +28,8 @@ function cylinderAction<Input extends When>(
   return service(async (change, input: Input & { cylinderId: string }): Promise<ActionOutcome> => {
     const ledger = await change.liveLedger(input.cylinderId);
     const { entry, movedLb, unaccountedLb } = ledger.stepOf(await add(change, ledger, input));
-    return { entryId: entry.id, movedLb, unaccountedLb, state: ledger.state() };
+    const { id: entryId, afterGrossLb } = entry;
+    return { entryId, afterGrossLb, movedLb, unaccountedLb, state: ledger.state() };
   });
 }
 

@@ -1,6 +1,6 @@
 import type { Journal } from './journal';
 
-export const UNLOCK_MS = 5 * 60_000;
+const UNLOCK_MS = 5 * 60_000;
 
 export function isUnlocked({ unlockedAt, clock }: Journal): boolean {
   const elapsed = unlockedAt === null ? Infinity : clock.now() - unlockedAt;

@@ -93,6 +93,13 @@ export const createReadEndpoint = <Result, Arg = void>(
   read: (db: Db, arg: Arg) => Promise<Result>,
 ) => createJournalEndpoint((journal, arg: Arg) => journal.database.read(db => read(db, arg)));
 
+/**
+ * A mutation that runs `read` once, for an event handler to await. A lazy query would resolve from
+ * the cache, whose entry is removed as soon as its component unmounts.
+ */
+export const createLookupEndpoint = <Result, Arg>(read: (db: Db, arg: Arg) => Promise<Result>) =>
+  createUntaggedEndpoint((journal, arg: Arg) => journal.database.read(db => read(db, arg)));
+
 /** An infinite query over a paged read. */
 export const createPagedEndpoint = <Item, Arg = void>(
   read: (db: Db, arg: Arg, offset: number) => Promise<Page<Item>>,

@@ -11,9 +11,8 @@ import {
   type ActionOutcome,
 } from '../services/cylinderActions';
 import type { Journal } from '../services/journal';
-import { Refused, type Refusal } from '../services/refusal';
 import type { Service } from '../services/service';
-import { api, createJournalEndpoint, createReadEndpoint, createSaveEndpoint } from './api';
+import { api, createPreviewEndpoint, createReadEndpoint, createSaveEndpoint } from './api';
 
 const SERVICES = {
   weigh: weighCylinder,
@@ -43,29 +42,21 @@ const services: {
   [Action in CylinderAction]: Service<ActionFields[Action] & Occasion, ActionOutcome>;
 } = SERVICES;
 
-const save = <Action extends CylinderAction>(
+const saveAction = <Action extends CylinderAction>(
   journal: Journal,
   { action, input }: ActionRequest<Action>,
 ) => services[action](journal, input);
 
-/** A refusal is an answer here, not an error, so that it stays in sight until the next one is in. */
-async function preview<Action extends CylinderAction>(
+const previewAction = <Action extends CylinderAction>(
   journal: Journal,
   { action, input }: ActionRequest<Action>,
-): Promise<{ outcome?: ActionOutcome; refusal?: Refusal }> {
-  try {
-    return { outcome: await services[action].preview(journal, input) };
-  } catch (error) {
-    if (error instanceof Refused) return { refusal: error.refusal };
-    throw error;
-  }
-}
+) => services[action].preview(journal, input);
 
 export const { useActionPreviewQuery, useSaveActionMutation, useRecipientsQuery } =
   api.injectEndpoints({
     endpoints: build => ({
-      actionPreview: build.query(createJournalEndpoint(preview<CylinderAction>)),
-      saveAction: build.mutation(createSaveEndpoint(save<CylinderAction>)),
+      actionPreview: build.query(createPreviewEndpoint(previewAction<CylinderAction>)),
+      saveAction: build.mutation(createSaveEndpoint(saveAction<CylinderAction>)),
       recipients: build.query(createReadEndpoint(listRecipients)),
     }),
   });

@@ -11,6 +11,7 @@ import { editCylinder, tagCylinder } from '../services/cylinders';
 import { generateTags } from '../services/tags';
 import {
   api,
+  createLookupEndpoint,
   createPagedEndpoint,
   createReadEndpoint,
   createUntaggedEndpoint,
@@ -23,7 +24,7 @@ export const {
   useCylinderFilterChoicesQuery,
   useCylinderQuery,
   useCylinderUsageInfiniteQuery,
-  useLazyCylindersByTagQuery,
+  useFindByTagMutation,
   useTruckNamesQuery,
   useGenerateTagsMutation,
   useTagCylinderMutation,
@@ -35,7 +36,7 @@ export const {
     cylinderFilterChoices: build.query(createReadEndpoint(readFilterChoices)),
     cylinder: build.query(createReadEndpoint(readCylinder)),
     cylinderUsage: build.infiniteQuery(createPagedEndpoint(listCylinderUsage)),
-    cylindersByTag: build.query(createReadEndpoint(findByTag)),
+    findByTag: build.mutation(createLookupEndpoint(findByTag)),
     truckNames: build.query(createReadEndpoint(listTruckNames)),
     generateTags: build.mutation(createUntaggedEndpoint(generateTags)),
     tagCylinder: build.mutation(createSaveEndpoint(tagCylinder)),

@@ -9,13 +9,7 @@ import {
   readOrderDraft,
   type OrderText,
 } from '../services/orderDraft';
-import {
-  api,
-  createJournalEndpoint,
-  createReadEndpoint,
-  createUntaggedEndpoint,
-  createSaveEndpoint,
-} from './api';
+import { api, createJournalEndpoint, createUntaggedEndpoint, createSaveEndpoint } from './api';
 
 interface Origin {
   orderId?: string;
@@ -43,7 +37,6 @@ async function readOrderContext(
 export const {
   useOrderFormStartQuery,
   useLineOutlooksQuery,
-  useLazyScaleReadingQuery,
   useOrderDraftQuery,
   useKeepOrderDraftMutation,
   useDiscardOrderDraftMutation,
@@ -63,12 +56,6 @@ export const {
           ...outlook,
           line: draft.lines[index],
         })),
-      ),
-    ),
-    scaleReading: build.query(
-      createReadEndpoint(
-        async (db, entryId: string) =>
-          (await readRecord(db, 'transactions', entryId))?.afterGrossLb,
       ),
     ),
     orderDraft: build.query(createJournalEndpoint(readOrderDraft)),

@@ -8,7 +8,13 @@ import {
 } from '../database/sites';
 import { readUsage } from '../database/usage';
 import { addEquipment, addSite, editEquipment, editSite } from '../services/sites';
-import { api, createPagedEndpoint, createReadEndpoint, createSaveEndpoint } from './api';
+import {
+  api,
+  createLookupEndpoint,
+  createPagedEndpoint,
+  createReadEndpoint,
+  createSaveEndpoint,
+} from './api';
 
 export const {
   useSitesInfiniteQuery,
@@ -17,7 +23,7 @@ export const {
   useRecentSitesQuery,
   useSiteQuery,
   useSiteEquipmentQuery,
-  useLazySiteEquipmentQuery,
+  useListEquipmentMutation,
   useEquipmentUsageQuery,
   useEquipmentQuery,
   useWorkplaceUsageQuery,
@@ -33,6 +39,7 @@ export const {
     recentSites: build.query(createReadEndpoint(listRecentSites)),
     site: build.query(createReadEndpoint(readSite)),
     siteEquipment: build.query(createReadEndpoint(listEquipment)),
+    listEquipment: build.mutation(createLookupEndpoint(listEquipment)),
     equipment: build.query(createReadEndpoint(readEquipment)),
     equipmentUsage: build.query(createReadEndpoint(listEquipmentUsage)),
     workplaceUsage: build.query(createReadEndpoint(readUsage)),

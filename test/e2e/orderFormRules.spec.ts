@@ -110,6 +110,8 @@ for (const [answer, gross] of [
     await phone.press('Save order');
     await phone.press('Weigh this cylinder');
     await saveWeight(phone, gross);
+    // The notice that opened the prompt unmounts once the new weight resolves the over-charge.
+    await expect(phone.text('Weigh this cylinder')).toBeHidden();
     await phone.press(answer);
     await expect(phone.text('4.00 lb will be left')).toBeVisible();
     await phone.inspect(`order-weighed-${gross}`);

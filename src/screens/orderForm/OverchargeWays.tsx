@@ -4,7 +4,6 @@ import { useConfirm } from '../../components/sheets/ConfirmSheet';
 import { useOpenSheet } from '../../components/sheets/SheetHost';
 import { t } from '../../i18n';
 import type { Refusal } from '../../services/refusal';
-import { useLazyScaleReadingQuery } from '../../store/orderForm';
 import { WeighSheet } from '../cylinders/actions/WeighSheet';
 import type { LineProps } from './useLines';
 
@@ -17,23 +16,22 @@ export function OverchargeWays({
 }: LineProps & { refusal: Refusal }) {
   const openSheet = useOpenSheet();
   const confirm = useConfirm();
-  const [readScale] = useLazyScaleReadingQuery();
   const isOnScale = text.measureBy === 'scale';
   const remainingLb = Number(refusal.values.allowedLb);
   const emptied = isOnScale
     ? { after: figureText(cylinder.tareLb) }
     : { amount: figureText(remainingLb) };
 
-  // A reading taken after the charge is the line's After. As its Before, the gas would go twice.
-  async function weigh() {
+  // A reading taken after the charge must be the line's `after`, or the charge is subtracted twice.
+  async function weighCylinder() {
     const weighing = await openSheet(WeighSheet, { cylinder });
-    if (!weighing || !(await confirm(t('orderForm.weighedAfter', { returnObjects: true })))) return;
-    const { data: grossLb = null } = await readScale(weighing.entryId);
-    if (grossLb === null) return;
-    const before = figureText(grossLb + Number(refusal.values.lb));
+    if (!weighing || weighing.afterGrossLb === null) return;
+    const isAfterCharge = await confirm(t('orderForm.weighedAfter', { returnObjects: true }));
+    if (!isAfterCharge) return;
+    const before = figureText(weighing.afterGrossLb + Number(refusal.values.lb));
     edit({
       ...(!isOnScale && { measureBy: 'scale', before, beforeSource: 'typed' }),
-      after: figureText(grossLb),
+      after: figureText(weighing.afterGrossLb),
       beforeEntryId: weighing.entryId,
     });
   }
@@ -46,7 +44,7 @@ export function OverchargeWays({
           onPress={() => edit(emptied)}
         />
       )}
-      <NoticeAction title={t('orderForm.way.weigh')} onPress={weigh} />
+      <NoticeAction title={t('orderForm.way.weigh')} onPress={weighCylinder} />
     </>
   );
 }

@@ -8,7 +8,7 @@ import { showToast } from '../../components/toast';
 import type { CylinderView } from '../../database/cylinders';
 import { t } from '../../i18n';
 import { TRIGGER_ONLY } from '../../store/api';
-import { useLazyCylindersByTagQuery } from '../../store/cylinders';
+import { useFindByTagMutation } from '../../store/cylinders';
 import { useScanCode } from './ScanSheet';
 
 function WhichCylinderSheet({
@@ -33,10 +33,10 @@ function WhichCylinderSheet({
 /** The cylinder that has a tag, asking which if two do. Null when none has, undefined on a cancel. */
 export function useFindCylinder() {
   const openSheet = useOpenSheet();
-  const [findByTag] = useLazyCylindersByTagQuery(TRIGGER_ONLY);
+  const [findByTag] = useFindByTagMutation(TRIGGER_ONLY);
   return async (tag: string): Promise<CylinderView | null | undefined> => {
-    const { data: found = [], isError } = await findByTag(tag);
-    if (isError) return void showToast('why', t('common.loadFailed.title'));
+    const { data: found = [], error } = await findByTag(tag);
+    if (error) return void showToast('why', t('common.loadFailed.title'));
     const cylinders = found.filter(cylinder => !cylinder.deleted);
     return cylinders.length > 1
       ? openSheet(WhichCylinderSheet, { tag, cylinders })

@@ -10,7 +10,8 @@ import type { Site } from '../../domain/records';
 import { t } from '../../i18n';
 import { dotted } from '../../i18n/words';
 import type { Workplace } from '../../services/orders';
-import { useLazySiteEquipmentQuery, useSiteEquipmentQuery } from '../../store/sites';
+import { TRIGGER_ONLY } from '../../store/api';
+import { useListEquipmentMutation, useSiteEquipmentQuery } from '../../store/sites';
 import { EquipmentSheet } from './EquipmentSheet';
 import { SitePicker } from './SitePicker';
 
@@ -81,11 +82,11 @@ export function EquipmentPicker({ site, refrigerantId, close }: EquipmentPickerP
 /** Asks for a site and then, if it has any, for its equipment. */
 export function usePickWorkplace() {
   const openSheet = useOpenSheet();
-  const [readEquipment] = useLazySiteEquipmentQuery();
+  const [listEquipment] = useListEquipmentMutation(TRIGGER_ONLY);
   return async (refrigerantId?: string): Promise<Workplace | undefined> => {
     const site = await openSheet(SitePicker, {});
     if (!site) return undefined;
-    const { data: units = [] } = await readEquipment(site.id);
+    const { data: units = [] } = await listEquipment(site.id);
     const chosen =
       units.some(unit => !unit.deleted) &&
       (await openSheet(EquipmentPicker, { site, refrigerantId }));
