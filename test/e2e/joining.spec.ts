@@ -196,6 +196,7 @@ test('screens render a partial first sync, and refresh when it completes', async
   for (const report of ['Compliance', 'Usage by site', 'Leak loss']) {
     await phone.row(report).click();
     await phone.inspect(`sync-partly-${report.split(' ')[0]}`);
+    await expect(phone.text('totals may be short')).toBeVisible();
     await expect(phone.text(/undefined|null|NaN|didn’t load/)).toHaveCount(0);
     await phone.press('Back');
   }
@@ -204,4 +205,5 @@ test('screens render a partial first sync, and refresh when it completes', async
   await phone.page.unrouteAll();
   await emitForegroundEvent(phone);
   await expect(phone.text('Elm Dental')).toBeVisible();
+  await expect(phone.text('totals may be short')).toBeHidden();
 });

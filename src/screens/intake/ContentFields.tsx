@@ -26,7 +26,7 @@ export function WeightTitle() {
   return (
     <GroupTitle title={t('intake.groups.weight')}>
       {/* As a direct child of a row, Yoga would stretch the switch over the title. */}
-      <View>
+      <View style={styles.unitsSwitch}>
         <UnitsSwitch />
       </View>
     </GroupTitle>
@@ -105,4 +105,5 @@ export function GrossField({ fields, hint }: CylinderFieldsProps & { hint: strin
 const styles = StyleSheet.create({
   heading: { flexDirection: 'row', alignItems: 'center', gap: 4 },
   title: { flex: 1 },
+  unitsSwitch: { minWidth: 116 },
 });
