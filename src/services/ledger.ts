@@ -11,6 +11,7 @@ export class Ledger {
   entries: readonly Entry[];
   private readonly gases: ReadonlyMap<string, Refrigerant>;
   private readonly original: Fold<Entry>;
+  private foldCache?: { cylinder: Cylinder; entries: readonly Entry[]; result: Fold<Entry> };
   /** Each new entry's id, with the form field that a fault in it is about. */
   private readonly added = new Map<string, string | undefined>();
 
@@ -25,8 +26,12 @@ export class Ledger {
     this.original = this.fold();
   }
 
+  /** Cached by the identity of `cylinder` and `entries`, which are replaced and never mutated. */
   fold(): Fold<Entry> {
-    return fold(this.cylinder, this.entries, this.gases);
+    const { cylinder, entries } = this;
+    if (this.foldCache?.cylinder !== cylinder || this.foldCache.entries !== entries)
+      this.foldCache = { cylinder, entries, result: fold(cylinder, entries, this.gases) };
+    return this.foldCache.result;
   }
 
   /** The cylinder as the change so far leaves it. */

@@ -1,4 +1,3 @@
-import { Skeleton } from '@rneui/themed';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { t } from '../../i18n';
@@ -40,23 +39,23 @@ export function Loaded<Data>({ query, inline, children }: LoadedProps<Data>) {
       body={t('common.missing.body')}
     />
   ) : (
-    <Bones rows={inline ? 1 : 4} />
+    <Skeleton rowCount={inline ? 1 : 4} />
   );
   return inline ? state : <ScrollBody>{state}</ScrollBody>;
 }
 
-function Bones({ rows }: { rows: number }) {
+function Skeleton({ rowCount }: { rowCount: number }) {
   const styles = useStyles();
   return (
-    <View accessible role="progressbar" aria-label={t('common.loading')} style={styles.bones}>
-      {Array.from({ length: rows }, (_, row) => (
-        <Skeleton key={row} aria-hidden animation="none" height={56} style={styles.bone} />
+    <View accessible role="progressbar" aria-label={t('common.loading')} style={styles.skeleton}>
+      {Array.from({ length: rowCount }, (_, index) => (
+        <View key={index} style={styles.skeletonRow} />
       ))}
     </View>
   );
 }
 
 const useStyles = themedStyles(colors => ({
-  bones: { gap: 8, paddingVertical: 4 },
-  bone: { borderRadius: RADIUS.card, backgroundColor: colors.panel },
+  skeleton: { gap: 8, paddingVertical: 4 },
+  skeletonRow: { height: 56, borderRadius: RADIUS.card, backgroundColor: colors.panel },
 }));

@@ -48,7 +48,7 @@ export function MeasureFields() {
 
 export function WorkplaceFields({ refrigerantId }: { refrigerantId: string }) {
   const openSheet = useOpenSheet();
-  const pickWorkplace = usePickWorkplace();
+  const pickWorkplace = usePickWorkplace(refrigerantId);
   const { control, setValue } = useFormContext<TypedCorrection>();
   const { siteId, equipmentId } = useWatch({ control, name: 'workplace' });
   const site = useSiteQuery(siteId).currentData;
@@ -56,7 +56,7 @@ export function WorkplaceFields({ refrigerantId }: { refrigerantId: string }) {
   const equipmentOf = (workplace: Workplace) => workplace.equipmentId ?? '';
 
   async function pickSite() {
-    const workplace = await pickWorkplace(refrigerantId);
+    const workplace = await pickWorkplace();
     if (workplace) setValue('workplace.equipmentId', equipmentOf(workplace), { shouldDirty: true });
     return workplace?.siteId;
   }

@@ -1,4 +1,4 @@
-import { useEffect, useEffectEvent, useRef, useState } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 import type { UseFormReturn } from 'react-hook-form';
 import { useOpenSheet } from '../../components/sheets/SheetHost';
 import type { Site } from '../../domain/records';
@@ -7,41 +7,37 @@ import type { Workplace } from '../../services/orders';
 import { EquipmentPicker, usePickWorkplace } from '../sites/EquipmentPicker';
 import type { Line } from './useLines';
 
-/** Asks where the work is: at once if no site is known, and again on a press. */
+/** Sets the form's site and equipment from the pickers, which open on mount if `siteId` is empty. */
 export function useWorkplace(
   form: Pick<UseFormReturn<OrderText>, 'getValues' | 'setValue'>,
   firstLine: Line | undefined,
 ) {
-  const openSheet = useOpenSheet();
-  const pickWorkplace = usePickWorkplace();
-  const [isAsking, setAsking] = useState(form.getValues('siteId') === '');
-  // Equipment that takes the gas in hand is offered first.
+  // Equipment that uses the first line's refrigerant is listed first.
   const refrigerantId = firstLine?.outlook?.book?.refrigerantId;
+  const openSheet = useOpenSheet();
+  const pickWorkplace = usePickWorkplace(refrigerantId);
+  const [isPickerOpen, setPickerOpen] = useState(form.getValues('siteId') === '');
 
-  async function take(answer: Promise<Workplace | undefined>) {
-    setAsking(true);
-    const workplace = await answer;
+  async function applySelection(selection: Promise<Workplace | undefined>) {
+    setPickerOpen(true);
+    const workplace = await selection;
     if (workplace) {
       form.setValue('siteId', workplace.siteId, { shouldValidate: true });
       form.setValue('equipmentId', workplace.equipmentId);
     }
-    setAsking(false);
+    setPickerOpen(false);
   }
-  const pickSite = () => take(pickWorkplace(refrigerantId));
+  const pickSite = () => applySelection(pickWorkplace());
 
-  const isDue = useRef(isAsking);
-  const askIfDue = useEffectEvent(() => {
-    if (isDue.current) void pickSite();
-    isDue.current = false;
+  const pickMissingSite = useEffectEvent(() => {
+    if (form.getValues('siteId') === '') void pickSite();
   });
-  const knowsGas = firstLine?.outlook !== undefined;
-  useEffect(() => {
-    if (knowsGas) askIfDue();
-  }, [knowsGas]);
+  useEffect(() => pickMissingSite(), []);
 
   return {
-    isSettled: !isAsking && form.getValues('siteId') !== '',
+    isSettled: !isPickerOpen && form.getValues('siteId') !== '',
     pickSite,
-    pickEquipment: (site: Site) => take(openSheet(EquipmentPicker, { site, refrigerantId })),
+    pickEquipment: (site: Site) =>
+      applySelection(openSheet(EquipmentPicker, { site, refrigerantId })),
   };
 }

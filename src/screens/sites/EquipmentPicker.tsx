@@ -1,3 +1,4 @@
+import { useEffect, useRef } from 'react';
 import { Button } from '../../components/buttons/Button';
 import { IconDisc } from '../../components/Icon';
 import { Loaded } from '../../components/lists/Loaded';
@@ -79,17 +80,22 @@ export function EquipmentPicker({ site, refrigerantId, close }: EquipmentPickerP
   );
 }
 
-/** Asks for a site and then, if it has any, for its equipment. */
-export function usePickWorkplace() {
+/** Returns a function that prompts for a site and then, if the site has any, for its equipment. */
+export function usePickWorkplace(refrigerantId: string | undefined) {
+  // `refrigerantId` can finish loading while the site picker is open.
+  const refrigerantIdRef = useRef(refrigerantId);
+  useEffect(() => {
+    refrigerantIdRef.current = refrigerantId;
+  }, [refrigerantId]);
   const openSheet = useOpenSheet();
   const [listEquipment] = useListEquipmentMutation(TRIGGER_ONLY);
-  return async (refrigerantId?: string): Promise<Workplace | undefined> => {
+  return async (): Promise<Workplace | undefined> => {
     const site = await openSheet(SitePicker, {});
     if (!site) return undefined;
     const { data: units = [] } = await listEquipment(site.id);
     const chosen =
       units.some(unit => !unit.deleted) &&
-      (await openSheet(EquipmentPicker, { site, refrigerantId }));
+      (await openSheet(EquipmentPicker, { site, refrigerantId: refrigerantIdRef.current }));
     return chosen || { siteId: site.id, equipmentId: null };
   };
 }
