@@ -38,15 +38,15 @@ test('an action is unavailable exactly when its service would refuse it, or it w
   function createPreviews({
     id: cylinderId,
   }: CylinderView): Record<OfferedAction, () => Promise<unknown>> {
-    const line = (kind: LineKind) => () =>
+    const createLinePreview = (kind: LineKind) => () =>
       saveOrder.preview(journal, {
         siteId,
         equipmentId: null,
         lines: [{ kind, cylinderId, measure: { lb: 10 } }],
       });
     return {
-      charge: line('charge'),
-      recover: line('recover'),
+      charge: createLinePreview('charge'),
+      recover: createLinePreview('recover'),
       weigh: () => actions.weighCylinder.preview(journal, { cylinderId, grossLb: 18_00 }),
       transfer: () =>
         actions.transferCylinder.preview(journal, { cylinderId, place: { at: 'site', siteId } }),
