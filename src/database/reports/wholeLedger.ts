@@ -1,4 +1,4 @@
-import sql, { raw } from 'sql-template-tag';
+import sql, { raw, type Sql } from 'sql-template-tag';
 import { v4 as uuid } from 'uuid';
 import type { Month } from '../../domain/calendar';
 import type { Heading } from '../../domain/ledger/types';
@@ -44,13 +44,19 @@ const LINES = sql`
   LEFT JOIN suppliers p ON p.id = l.supplierId
   ORDER BY l.date, l.time, l.createdAt, l.id`;
 
-/** Reads each row as one JSON text, which crosses from SQLite several times faster than its cells. */
-async function readBatch(db: Db, table: string, offset: number): Promise<LedgerLine[]> {
+type JsonRow = { json: string } & Pick<Entry, 'leak' | 'disposal' | 'voided'>;
+
+/** Selects each row as one JSON text, which crosses from SQLite faster than its separate cells. */
+async function buildJsonSelect(db: Db, table: string): Promise<Sql> {
   const columns = await db.all<{ name: string }>(sql`SELECT name FROM pragma_table_info(${table})`);
   const jsonPairs = columns.map(({ name }) => `'${name}', ${name}`).join();
-  const rows = await db.all<{ json: string } & Pick<Entry, 'leak' | 'disposal' | 'voided'>>(sql`
-    SELECT json_object(${raw(jsonPairs)}) AS json, leak, disposal, voided FROM ${raw(table)}
-    WHERE rowid > ${offset} ORDER BY rowid LIMIT ${ENTRIES_PER_BATCH}`);
+  return sql`SELECT json_object(${raw(jsonPairs)}) AS json, leak, disposal, voided FROM ${raw(table)}`;
+}
+
+async function readBatch(db: Db, jsonSelect: Sql, offset: number): Promise<LedgerLine[]> {
+  const rows = await db.all<JsonRow>(
+    sql`${jsonSelect} WHERE rowid > ${offset} ORDER BY rowid LIMIT ${ENTRIES_PER_BATCH}`,
+  );
   return rows.map(({ json, ...flags }) => Object.assign(JSON.parse(json) as LedgerLine, flags));
 }
 
@@ -68,8 +74,9 @@ export async function readWholeLedger(
     const { count } = await read(db =>
       db.one<{ count: number }>(sql`SELECT COUNT(*) AS count FROM ${raw(snapshotTable)}`),
     );
+    const jsonSelect = await read(db => buildJsonSelect(db, snapshotTable));
     for (let offset = 0; offset < count; offset += ENTRIES_PER_BATCH) {
-      const lines = await read(db => readBatch(db, snapshotTable, offset));
+      const lines = await read(db => readBatch(db, jsonSelect, offset));
       await onBatch(lines, (offset + lines.length) / count);
     }
   } finally {
