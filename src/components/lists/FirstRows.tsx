@@ -7,7 +7,7 @@ interface FirstRowsProps<Item> {
   query: PagedQuery<Item>;
   most: number;
   renderRow: (item: Item) => ReactElement;
-  empty: string;
+  empty?: string;
   /** Follows the rows. */
   children?: ReactNode;
 }

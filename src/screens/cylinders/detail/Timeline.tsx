@@ -1,6 +1,5 @@
-import { Loaded } from '../../../components/lists/Loaded';
+import { FirstRows } from '../../../components/lists/FirstRows';
 import { itemsOf } from '../../../components/lists/PagedList';
-import { Rows } from '../../../components/lists/Row';
 import { EntryRow } from '../../../components/records/EntryRow';
 import { Section } from '../../../components/Section';
 import type { CylinderView } from '../../../database/cylinders';
@@ -8,7 +7,7 @@ import { t } from '../../../i18n';
 import { useAppNavigation } from '../../../routes';
 import { useEntriesInfiniteQuery } from '../../../store/entries';
 
-const SHOWN = 4;
+const VISIBLE_ROW_COUNT = 4;
 
 export function Timeline({ cylinder }: { cylinder: CylinderView }) {
   const navigation = useAppNavigation();
@@ -24,16 +23,15 @@ export function Timeline({ cylinder }: { cylinder: CylinderView }) {
       }),
   };
   return (
-    <Section title={t('cylinders.detail.timeline')} action={entries.length > SHOWN && viewAll}>
-      <Loaded inline query={query}>
-        {() => (
-          <Rows>
-            {entries.slice(0, SHOWN).map(entry => (
-              <EntryRow key={entry.id} entry={entry} seenFrom="cylinder" />
-            ))}
-          </Rows>
-        )}
-      </Loaded>
+    <Section
+      title={t('cylinders.detail.timeline')}
+      action={entries.length > VISIBLE_ROW_COUNT && viewAll}
+    >
+      <FirstRows
+        query={query}
+        most={VISIBLE_ROW_COUNT}
+        renderRow={entry => <EntryRow key={entry.id} entry={entry} seenFrom="cylinder" />}
+      />
     </Section>
   );
 }
