@@ -1,4 +1,6 @@
+import { lruMemoize } from '@reduxjs/toolkit';
 import { useFormContext, useWatch } from 'react-hook-form';
+import { z } from 'zod';
 import type { Day } from '../../domain/calendar';
 import { parseDay } from '../../domain/dateInput';
 import { t } from '../../i18n';
@@ -13,6 +15,9 @@ export const whenRules = (today: Day) => ({
   date: workDayRule(today),
   time: optionalRule(timeRule),
 });
+
+// Memoized because a form requests its schema on every keystroke, and Zod compiles each new one.
+export const getDateTimeSchema = lruMemoize((today: Day) => z.object(whenRules(today)));
 
 /** Spread into a form's starting values. A blank time is now, or the end of a past day. */
 export const whenText = (day: Day) => ({ date: dayText(day), time: '' });

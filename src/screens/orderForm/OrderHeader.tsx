@@ -4,7 +4,7 @@ import { useFormContext } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 import { Field } from '../../components/forms/Field';
 import { TextField } from '../../components/forms/TextField';
-import { WhenFields } from '../../components/forms/WhenFields';
+import { getDateTimeSchema, WhenFields } from '../../components/forms/WhenFields';
 import { Icon, IconDisc } from '../../components/Icon';
 import { Card } from '../../components/layout';
 import { Row, Rows } from '../../components/lists/Row';
@@ -16,7 +16,6 @@ import type { OrderText } from '../../services/orderDraft';
 import { usePreferences, useToday } from '../../store/phone';
 import { useSiteQuery } from '../../store/sites';
 import { chargeSummary } from '../sites/EquipmentPicker';
-import { getDateTimeSchema } from './orderRules';
 import type { useWorkplace } from './useWorkplace';
 
 /** "Today, Jan 7", or "Jan 5 · 2:30 PM". */

@@ -1,7 +1,7 @@
 import { lruMemoize } from '@reduxjs/toolkit';
 import { z } from 'zod';
 import { textRule, weightRule } from '../../components/forms/fieldRules';
-import { whenRules } from '../../components/forms/WhenFields';
+import { getDateTimeSchema } from '../../components/forms/WhenFields';
 import type { Day } from '../../domain/calendar';
 import { t } from '../../i18n';
 import type { DraftLine } from '../../services/lineOutlook';
@@ -42,9 +42,6 @@ const lineRule = z
       context.addIssue({ code: 'custom', path, message });
   })
   .transform(draftLineOf);
-
-// Memoized because the form asks for its schemas on every keystroke, and Zod compiles each new one.
-export const getDateTimeSchema = lruMemoize((today: Day) => z.object(whenRules(today)));
 
 export const getOrderSchema = lruMemoize((today: Day) =>
   getDateTimeSchema(today).extend({

@@ -1,11 +1,12 @@
 import { useMemo, useState } from 'react';
+import { getDateTimeSchema } from '../../components/forms/WhenFields';
 import type { CylinderView } from '../../database/cylinders';
 import type { When } from '../../domain/ledger/timing';
 import type { LineOutlook } from '../../services/lineOutlook';
 import type { LineText, OrderText } from '../../services/orderDraft';
 import { useLineOutlooksQuery } from '../../store/orderForm';
 import { useToday } from '../../store/phone';
-import { draftLineOf, getDateTimeSchema } from './orderRules';
+import { draftLineOf } from './orderRules';
 
 export interface Line {
   index: number;

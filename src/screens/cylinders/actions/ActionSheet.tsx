@@ -5,7 +5,7 @@ import { z } from 'zod';
 import { FormSheet } from '../../../components/forms/FormSheet';
 import { useSubmit } from '../../../components/forms/useSubmit';
 import { useZodForm, type Form } from '../../../components/forms/useZodForm';
-import { WhenFields, whenRules, whenText } from '../../../components/forms/WhenFields';
+import { getDateTimeSchema, WhenFields, whenText } from '../../../components/forms/WhenFields';
 import { Card, Stack } from '../../../components/layout';
 import { Row } from '../../../components/lists/Row';
 import { Notice } from '../../../components/Notice';
@@ -59,7 +59,7 @@ export function ActionSheet<Action extends CylinderAction, Typed extends FieldVa
   const words = wordsFor(action, cylinder);
   const today = useToday();
   const [save] = useSaveActionMutation();
-  const schema = z.intersection(rules, z.object(whenRules(today)));
+  const schema = z.intersection(rules, getDateTimeSchema(today));
   const form = useZodForm<Typed & TypedWhen, ActionFields[Action] & Required<When>>(schema, {
     ...start,
     ...whenText(today),
